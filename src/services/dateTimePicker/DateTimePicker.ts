@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+export type DateTimePickerProps = {
+  accessibilityLabel: string;
+  mode: 'date' | 'datetime';
+  value: Date;
+  minimumDate?: Date | undefined;
+  maximumDate?: Date | undefined;
+  accentColor: string;
+  onChange: (value: Date) => void;
+  /** Called by a picker that is a dialog when it closes. An inline picker never calls it. */
+  onClose: () => void;
+};
+
+/** Mounted below a date field while that field is expanded. */
+export type DateTimePicker = ComponentType<DateTimePickerProps>;
