@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+import type { ExternalApps } from './ExternalApps';
+
+export const deviceExternalApps: ExternalApps = {
+  openUrl: (url) => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+};
