@@ -1,0 +1,20 @@
+<!-- The gradient spans the 72 dp that a launcher shows. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:aapt="http://schemas.android.com/aapt"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <path android:pathData="M0 0h108v108H0z">
+        <aapt:attr name="android:fillColor">
+            <gradient
+                android:endColor="@color/brand_gradient_end"
+                android:endX="90"
+                android:endY="90"
+                android:startColor="@color/brand_gradient_start"
+                android:startX="18"
+                android:startY="18"
+                android:type="linear" />
+        </aapt:attr>
+    </path>
+</vector>
