@@ -1,5 +1,7 @@
-import { AppState, Linking, Share } from 'react-native';
+import { Linking } from 'react-native';
+import { deviceAppLifecycle } from '../appLifecycle/deviceAppLifecycle';
 import { systemClock } from '../clock/systemClock';
+import { deviceShareSheet } from '../shareSheet/deviceShareSheet';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import type { CloudSync } from './CloudSync';
 import { DriveCloudSync } from './drive/DriveCloudSync';
@@ -7,25 +9,13 @@ import NativeGoogleAccountAndroid from './specs/NativeGoogleAccountAndroid';
 
 export function createDeviceCloudSync(storage: KeyValueStorage): CloudSync {
   return new DriveCloudSync({
-    appLifecycle: {
-      isForeground: () => AppState.currentState === 'active',
-      addForegroundListener(listener) {
-        const subscription = AppState.addEventListener('change', (state) => {
-          if (state === 'active') listener();
-        });
-        return () => subscription.remove();
-      },
-    },
+    appLifecycle: deviceAppLifecycle,
     baseUrl: 'https://www.googleapis.com',
     clock: systemClock,
     fetch,
     googleAccount: NativeGoogleAccountAndroid,
     linking: Linking,
-    shareSheet: {
-      async shareText(message) {
-        await Share.share({ message });
-      },
-    },
+    shareSheet: deviceShareSheet,
     storage,
   });
 }

@@ -38,18 +38,30 @@ export class DriveConnection {
     private readonly onAuthorizationLost: () => Promise<void>,
   ) {}
 
+  /** Retries once with a new token if the first is expired or belongs to another account. */
   async sendRequest(request: DriveRequest): Promise<DriveResponse> {
-    const accessToken = await this.getAccessToken();
+    const { clock, googleAccount } = this.dependencies;
+    const cachedToken = await this.getAccessToken();
     try {
-      return await this.sendWithToken(accessToken, request);
+      if (await this.verifyToken(cachedToken)) {
+        return await sendDriveRequest(this.dependencies, cachedToken, request);
+      }
     } catch (error) {
       if (!hasCloudErrorCode(error, 'notAuthenticated')) throw error;
     }
-    const { clock, googleAccount } = this.dependencies;
+
     await runWithTimeout(clock, REQUEST_TIMEOUT_MS, () =>
-      googleAccount.clearAccessToken(accessToken),
+      googleAccount.clearAccessToken(cachedToken),
     );
-    return this.sendWithToken(await this.getAccessToken(), request);
+    const newToken = await this.getAccessToken();
+    if (!(await this.verifyToken(newToken))) {
+      await this.onAuthorizationLost();
+      throw new CloudError(
+        'notAuthenticated',
+        `The access token does not belong to account ${this.account.userId}.`,
+      );
+    }
+    return sendDriveRequest(this.dependencies, newToken, request);
   }
 
   /** Play services caches and renews tokens, so this normally needs no network request. */
@@ -66,19 +78,12 @@ export class DriveConnection {
     }
   }
 
-  private async sendWithToken(accessToken: string, request: DriveRequest): Promise<DriveResponse> {
-    // With another account's token, every file would appear to be deleted.
-    if (accessToken !== this.verifiedToken) {
-      const { userId } = await fetchAccount(this.dependencies, accessToken);
-      if (userId !== this.account.userId) {
-        await this.onAuthorizationLost();
-        throw new CloudError(
-          'notAuthenticated',
-          `The access token belongs to ${userId}; expected ${this.account.userId}.`,
-        );
-      }
-      this.verifiedToken = accessToken;
-    }
-    return sendDriveRequest(this.dependencies, accessToken, request);
+  /** Checks the token's account: with another account's token, every file appears deleted. */
+  private async verifyToken(accessToken: string): Promise<boolean> {
+    if (accessToken === this.verifiedToken) return true;
+    const { userId } = await fetchAccount(this.dependencies, accessToken);
+    if (userId !== this.account.userId) return false;
+    this.verifiedToken = accessToken;
+    return true;
   }
 }
