@@ -1,0 +1,78 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { getRecordId } from '@/domain/records/recordIds';
+import { listValues } from '@/domain/records/ZoneRecords';
+import type { Services } from '@/services/Services';
+import { AccountCloud } from '@/sync/AccountCloud';
+import { Replica } from '@/sync/Replica';
+import { SyncEngine } from '@/sync/SyncEngine';
+import { getCommandContext, type SyncScope } from '@/sync/SyncScope';
+import { describeRefusal } from './errorMessages';
+import { describeRemoval, loadRemovalNotices, saveRemovalNotices } from './removalNotices';
+import type { AppStore } from './store';
+
+/** The replica and sync engine of the signed-in account. */
+export type Session = SyncScope & { engine: SyncEngine; close(): Promise<void> };
+
+function listQueuedBallotPollIds(replica: Replica, zoneId: string): string[] {
+  if (replica.getQueueLength(zoneId) === 0) return [];
+  const { poll: polls, pollResult: results } = replica.getRecords(zoneId);
+  return listValues(polls)
+    .map((poll) => poll.id)
+    .filter(
+      (pollId) =>
+        !results.has(pollId) &&
+        replica.isQueued(zoneId, {
+          type: 'ballot',
+          id: getRecordId('ballot', { pollId, memberId: replica.userId }),
+        }),
+    );
+}
+
+function publishReplica(store: AppStore, replica: Replica): void {
+  const zoneIds = replica.listZoneIds();
+  const zones = Object.fromEntries(zoneIds.map((zoneId) => [zoneId, replica.getRecords(zoneId)]));
+  store.setState((state) => ({
+    zones: shallow(state.zones, zones) ? state.zones : zones,
+    queuedChangeCount: zoneIds.reduce((sum, zoneId) => sum + replica.getQueueLength(zoneId), 0),
+    queuedBallotPollIds: zoneIds.flatMap((zoneId) => listQueuedBallotPollIds(replica, zoneId)),
+  }));
+}
+
+/** Loads the stored data of the account `userId` and keeps `store` up to date with it. */
+export async function openSession(
+  { storage, cloudSync, clock }: Services,
+  store: AppStore,
+  userId: string,
+): Promise<Session> {
+  const replica = await Replica.load(storage, userId);
+  const storedNotices = await loadRemovalNotices(storage, userId);
+  const scope = { replica, cloud: new AccountCloud(cloudSync, userId), clock };
+  const engine = new SyncEngine(scope, {
+    onSyncEnd: (syncOutcome) => store.setState({ syncOutcome }),
+    onRefusal: (zoneId, code) =>
+      store.setState({
+        refusal: { message: describeRefusal(getCommandContext(scope, zoneId), code) },
+      }),
+    async onAccessLost(zoneId) {
+      const message = describeRemoval(replica, zoneId);
+      if (!message) return;
+      const removalNotices = { ...store.getState().removalNotices, [zoneId]: message };
+      store.setState({ removalNotices });
+      await saveRemovalNotices(storage, userId, removalNotices);
+    },
+  });
+
+  replica.onChange = () => publishReplica(store, replica);
+  publishReplica(store, replica);
+  store.setState({ accountStatus: 'ready', userId, removalNotices: storedNotices });
+
+  return {
+    ...scope,
+    engine,
+    close() {
+      engine.stop();
+      scope.cloud.close();
+      return replica.close();
+    },
+  };
+}
