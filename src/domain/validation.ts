@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { formatNumber } from './formatText';
 import { UserFacingError } from './UserFacingError';
 
+/** `trim` retains zero-width and control characters, which alone would display as blank text. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
+
 /** The length that every text limit applies to: Unicode code points after trimming. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
@@ -17,7 +20,7 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): z
       (text) => text.length <= maxLength * 2 && countCharacters(text) <= maxLength,
       `Use ${formatNumber(maxLength)} characters or fewer`,
     );
-  return requiredMessage ? schema.min(1, requiredMessage) : schema;
+  return requiredMessage ? schema.regex(VISIBLE_CHARACTER, requiredMessage) : schema;
 }
 
 /** Parses form values, throwing the first issue as a `UserFacingError`. */

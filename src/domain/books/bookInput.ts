@@ -24,11 +24,47 @@ function createIntegerSchema(pattern: RegExp, message: string): z.ZodType<number
     .transform((text) => (text === '' ? null : Number(text)));
 }
 
-export function splitAuthors(text: string): string[] {
+const AUTHOR_SEPARATOR = /[;；、\n]/;
+const CONJUNCTION = /\s(?:and|&)\s/i;
+/** A comma that is not followed by a suffix, such as "Jr." or a catalog's life dates. */
+const NAME_COMMA = /[,，](?!\s*(?:(?:[js]r|i{2,3}|iv|ph\.?d|m\.?d)\.?|\d{4}[-–\d]*)\s*(?:,|$))/i;
+const FAMILY_NAME = /^(?:(?:d[aeiu]|de[lnr]|l[ae]|v[ao]n|st\.?) )*\S+$/i;
+const GIVEN_NAMES = /^[^\s,]+(?: (?:[^\s,]\.?|(?:[^\s,]\.)+|d[aeiu]|v[ao]n))*(?:,|$)/;
+
+function splitNames(text: string, separator: RegExp): string[] {
   return text
-    .split(/[,;\n]/)
-    .map((author) => author.trim())
+    .split(separator)
+    .map((name) => name.replace(/\s+/g, ' ').replace(/^[ ,]+|[ ,]+$/g, ''))
     .filter(Boolean);
+}
+
+/** "Ilona and Gordon Andrews" is not split, because its first part is an incomplete name. */
+function splitAtConjunctions(text: string): string[] {
+  const names = splitNames(text, CONJUNCTION);
+  const fullNameCount = names.filter((name) => name.includes(' ')).length;
+  return fullNameCount === 0 || fullNameCount === names.length ? names : [text];
+}
+
+/** Two parts are one inverted name, as in "Herbert, Frank", unless both are full names. */
+function splitAtCommas(text: string): string[] {
+  const names = splitNames(text, NAME_COMMA);
+  const [first = '', second = ''] = names;
+  const isInverted = names.length === 2 && (FAMILY_NAME.test(first) || GIVEN_NAMES.test(second));
+  return isInverted ? [names.join(', ')] : names;
+}
+
+/** Splits a typed list of authors. If it has a semicolon or a line break, only those separate. */
+export function splitAuthors(text: string): string[] {
+  return AUTHOR_SEPARATOR.test(text)
+    ? splitNames(text, AUTHOR_SEPARATOR)
+    : splitAtConjunctions(text).flatMap(splitAtCommas);
+}
+
+/** The inverse of `splitAuthors`. Semicolons are used where commas would be ambiguous. */
+function joinAuthors(authors: string[]): string {
+  const text = authors.join(', ');
+  const unambiguousText = authors.join('; ');
+  return splitAuthors(text).join('; ') === unambiguousText ? text : unambiguousText;
 }
 
 export const bookInputSchema = z.object({
@@ -72,7 +108,7 @@ type BookDetails = Pick<
 export function toBookInput(book: Partial<BookDetails>): BookInput {
   return {
     title: book.title ?? '',
-    authors: book.authors?.join(', ') ?? '',
+    authors: joinAuthors(book.authors ?? []),
     year: book.year?.toString() ?? '',
     pageCount: book.pageCount?.toString() ?? '',
     isbn: book.isbn ?? '',

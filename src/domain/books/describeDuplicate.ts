@@ -3,6 +3,7 @@ import type { ClubContext } from '../CommandContext';
 import { formatDate, parseCalendarDate } from '../formatDates';
 import { isSameBook } from './isSameBook';
 import { selectBooksByStatus, type Book } from './selectBooks';
+import { selectFinishedBooks } from './selectHistory';
 
 type Candidate = { id?: string | undefined; title: string; authors: string[]; isbn: string | null };
 
@@ -11,13 +12,13 @@ export function describeDuplicate(
   { records, userId }: ClubContext,
   candidate: Candidate,
 ): string | null {
-  const { current, finished, proposed } = selectBooksByStatus(records);
+  const { current, proposed } = selectBooksByStatus(records);
   const isDuplicate = (book: Book): boolean =>
     book.id !== candidate.id && isSameBook(book, candidate);
 
   if (current.some(isDuplicate)) return 'Reading now';
 
-  const finishedOn = records.reading.get(finished.find(isDuplicate)?.id ?? '')?.finishedOn;
+  const finishedOn = selectFinishedBooks(records).find(({ book }) => isDuplicate(book))?.finishedOn;
   if (finishedOn) {
     return `You read this in ${formatDate(parseCalendarDate(finishedOn), { month: 'long', year: 'numeric' })}`;
   }

@@ -4,6 +4,7 @@ import { formatDateTime, formatRelativeDay, formatTime } from '../formatDates';
 import { formatList } from '../formatText';
 import type { ZoneRecords } from '../records/ZoneRecords';
 import { REMINDER_OPTIONS } from './meetingInput';
+import { parseMeetingLink } from './parseMeetingLink';
 import { getEndTime, isUpcoming, type Meeting } from './selectMeetings';
 
 /** "In 15 days", or "Happening now" during the meeting. */
@@ -33,7 +34,7 @@ export function composeMeetingMessage(records: ZoneRecords, meeting: Meeting, no
     book && `Book: ${book.title}`,
     `Host: ${toPerson(records.member.get(meeting.hostId)).name}`,
     meeting.location && `Where: ${meeting.location}`,
-    meeting.link,
+    meeting.link && parseMeetingLink(meeting.link),
     ...meeting.agenda.map((item, index) => `${index + 1}. ${item}`),
   ]
     .filter(Boolean)

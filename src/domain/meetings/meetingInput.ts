@@ -39,8 +39,8 @@ export const meetingInputSchema = z.object({
   /** Blank items are dropped. */
   agenda: z
     .array(z.object({ text: createTextSchema(MEETING_LIMITS.agendaItem) }))
-    .max(
-      MEETING_LIMITS.agendaItemCount,
+    .refine(
+      (items) => items.filter(({ text }) => text).length <= MEETING_LIMITS.agendaItemCount,
       `An agenda has up to ${MEETING_LIMITS.agendaItemCount} items`,
     )
     .transform((items) => items.map(({ text }) => text).filter(Boolean)),

@@ -4,7 +4,7 @@ import { formatDateTime, formatMonth } from '../formatDates';
 import { formatCount, formatList } from '../formatText';
 import type { ZoneRecords } from '../records/ZoneRecords';
 import { countActiveBallots, getVoteCount, summarizeRounds } from './describeRounds';
-import { getTurnout, type Turnout } from './selectBallots';
+import { findBallot, getTurnout, type Turnout } from './selectBallots';
 import { selectPollResults, type Poll, type PollResult } from './selectPolls';
 
 export function describeTurnout({ voters, nonVoters }: Turnout): string {
@@ -27,7 +27,7 @@ export function describeOwnVote(
   userId: string,
 ): { text: string; isLate: boolean } | null {
   const counted = result.ballots.find(({ memberId }) => memberId === userId);
-  const latest = records.ballot.get(result.pollId)?.get(userId)?.submissions[0];
+  const latest = findBallot(records, result.pollId, userId)?.submissions[0];
   if (!counted) {
     return latest
       ? { text: "Your ballot arrived after the poll closed, so it wasn't counted.", isLate: true }
