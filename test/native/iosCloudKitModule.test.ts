@@ -4,7 +4,12 @@ import typescript from 'typescript';
 import { codegenConfig } from '../../package.json';
 
 const MODULE_DIRECTORY = path.resolve(__dirname, '../../ios/Longlist/CloudKit');
-const SPEC_PATH = path.resolve(__dirname, '../..', codegenConfig.jsSrcsDir, 'NativeCloudKitIOS.ts');
+const SPEC_PATH = path.resolve(
+  __dirname,
+  '../..',
+  codegenConfig.jsSrcsDir,
+  'cloudSync/specs/NativeCloudKitIOS.ts',
+);
 
 const specSource = readFileSync(SPEC_PATH, 'utf8');
 const objectiveCSource = readFileSync(path.join(MODULE_DIRECTORY, 'RCTCloudKit.mm'), 'utf8');

@@ -1,6 +1,7 @@
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
 import { convertPickerResponse } from './convertPickerResponse';
 import type { ImagePicker } from './ImagePicker';
+import NativeCameraPermissionIOS from './specs/NativeCameraPermissionIOS';
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -15,6 +16,10 @@ const PICKER_OPTIONS: OptionsCommon = {
 
 export const deviceImagePicker: ImagePicker = {
   async pickCoverImage(source) {
+    // On iOS the picker does not check the permission, and opens a black preview if it is denied.
+    if (source === 'camera' && (await NativeCameraPermissionIOS?.requestAccess()) === false) {
+      return { status: 'permissionDenied' };
+    }
     const response =
       source === 'camera'
         ? await launchCamera({ ...PICKER_OPTIONS, presentationStyle: 'fullScreen' })
