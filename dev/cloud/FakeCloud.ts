@@ -83,7 +83,8 @@ export class FakeCloud {
 
   pullChanges(userId: string, zoneId: string, sinceToken: string | null): ChangePage {
     const { changeLog } = this.getZone(userId, zoneId);
-    const start = Number(sinceToken ?? 0);
+    // A token beyond the log belongs to an earlier zone with the same id, so it has expired.
+    const start = Number(sinceToken) <= changeLog.length ? Number(sinceToken) : 0;
     const end = Math.min(start + this.pageSize, changeLog.length);
     const records = changeLog
       .slice(start, end)

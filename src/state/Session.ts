@@ -7,7 +7,12 @@ import { Replica } from '@/sync/Replica';
 import { SyncEngine } from '@/sync/SyncEngine';
 import { getCommandContext, type SyncScope } from '@/sync/SyncScope';
 import { describeRefusal } from './errorMessages';
-import { describeRemoval, loadRemovalNotices, saveRemovalNotices } from './removalNotices';
+import {
+  addRemovalNotice,
+  deleteRemovalNotice,
+  describeRemoval,
+  loadRemovalNotices,
+} from './removalNotices';
 import type { AppStore } from './store';
 
 /** The replica and sync engine of the signed-in account. */
@@ -53,12 +58,10 @@ export async function openSession(
       store.setState({
         refusal: { message: describeRefusal(getCommandContext(scope, zoneId), code) },
       }),
+    onZoneSynced: (zoneId) => deleteRemovalNotice(storage, store, zoneId),
     async onAccessLost(zoneId) {
       const message = describeRemoval(replica, zoneId);
-      if (!message) return;
-      const removalNotices = { ...store.getState().removalNotices, [zoneId]: message };
-      store.setState({ removalNotices });
-      await saveRemovalNotices(storage, userId, removalNotices);
+      if (message) await addRemovalNotice(storage, store, zoneId, message);
     },
   });
 

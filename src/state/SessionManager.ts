@@ -12,6 +12,7 @@ export class SessionManager {
   private readonly mutex = createMutex();
   /** Follows the device's account. Never rejects; a storage failure sets `accountStatus`. */
   readonly refreshAccount = coalesceCalls(async () => {
+    if (this.isClosed) return;
     try {
       await this.switchAccount(await this.findUserId());
     } catch {
@@ -21,6 +22,7 @@ export class SessionManager {
   private readonly services: Services;
   private readonly store: AppStore;
   private session: Session | null = null;
+  private isClosed = false;
 
   constructor(services: Services, store: AppStore) {
     this.services = services;
@@ -38,7 +40,14 @@ export class SessionManager {
     if (this.store.getState().isOnline) await this.session?.engine.requestSync();
   }
 
+  open(): Promise<void> {
+    this.isClosed = false;
+    return this.refreshAccount();
+  }
+
+  /** No session opens again before `open`, even if an action that is in progress requests a sync. */
   close(): Promise<void> {
+    this.isClosed = true;
     return this.mutex(() => this.closeSession());
   }
 

@@ -99,6 +99,8 @@ export function createMembershipActions(
     },
 
     async acceptInvitation(url) {
+      // On a cold start, the invitation can arrive before the account's data has loaded.
+      await sessions.refreshAccount();
       const outcome = await runExclusive((session) => downloadInvitedClub(session, url));
       if (outcome.status === 'joined') await edits.joinClub(outcome.clubId);
       return outcome;

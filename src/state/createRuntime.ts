@@ -5,7 +5,7 @@ import type { Services } from '@/services/Services';
 import { createEditActions, type EditActions } from './createEditActions';
 import { createMembershipActions, type MembershipActions } from './createMembershipActions';
 import { createReminderReconciler } from './createReminderReconciler';
-import { saveRemovalNotices } from './removalNotices';
+import { deleteRemovalNotice } from './removalNotices';
 import { SessionManager } from './SessionManager';
 import { createAppStore, type AppStore } from './store';
 
@@ -74,14 +74,7 @@ export function createRuntime(services: Services): Runtime {
     sync,
     readCoverImage: async (clubId, bookId) =>
       sessions.getSession().replica.readCoverImage(clubId, bookId),
-    async dismissRemovalNotice(clubId) {
-      const { userId, removalNotices: previous } = store.getState();
-      const removalNotices = Object.fromEntries(
-        Object.entries(previous).filter(([id]) => id !== clubId),
-      );
-      store.setState({ removalNotices });
-      await saveRemovalNotices(storage, userId, removalNotices);
-    },
+    dismissRemovalNotice: (clubId) => deleteRemovalNotice(storage, store, clubId),
   };
 
   return {
@@ -103,7 +96,7 @@ export function createRuntime(services: Services): Runtime {
             void reconcileReminders();
         }),
       ];
-      await sessions.refreshAccount();
+      await sessions.open();
       void sync();
     },
     stop() {

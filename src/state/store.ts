@@ -15,7 +15,7 @@ export type AccountState = {
   syncOutcome: SyncOutcome | null;
   /** A new object for each refusal to report. */
   refusal: { message: string } | null;
-  /** Messages about clubs that were removed from the device, by club id. */
+  /** Messages about zones that were removed from the device, by zone id. */
   removalNotices: Readonly<Record<string, string>>;
 };
 

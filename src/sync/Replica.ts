@@ -1,46 +1,46 @@
 import type { Change } from '@/domain/records/Change';
-import { applyChanges, listValues, type ZoneRecords } from '@/domain/records/ZoneRecords';
+import { listValues, type ZoneRecords } from '@/domain/records/ZoneRecords';
 import { getPrivateZoneId } from '@/domain/records/zoneIds';
 import type { CloudRecord } from '@/services/cloudSync/CloudSync';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { createMutex } from './concurrency';
 import { attachImageData, detachImageData, isCoverImage } from './coverImageData';
-import { createLocalZone, loadZones, type LocalZone, type ZoneState } from './loadZones';
+import { LocalZone, type ZoneState } from './LocalZone';
 import { mergeEntry, type Entry } from './mergeEntry';
-import { getStorageKey, KEY_KINDS, type KeyKind } from './storageKeys';
+import { ReplicaStorage, type EntryUpdate } from './ReplicaStorage';
 import { createRecord, getCloudId, parseRecord } from './SyncRecord';
 
 export type Upload = CloudRecord & { sequence: number | null };
 
-/** `dataUri` is the cover photo to store beside the entry; `undefined` leaves it unchanged. */
-type EntryUpdate = { zoneId: string; cloudId: string; entry: Entry; dataUri?: string | undefined };
-
 /**
- * One account's local copy of its zones, and their upload queues. Every modification is one atomic
- * storage write, and memory changes only after that write has succeeded.
+ * One account's local copy of its zones, and their upload queues. Modifications run one at a time,
+ * and memory changes only after the storage write has succeeded.
  */
 export class Replica {
   readonly userId: string;
   /** Called after the records or the upload queues change. */
   onChange: () => void = () => {};
-  private readonly storage: KeyValueStorage;
+  private readonly storage: ReplicaStorage;
   private readonly zones: Map<string, LocalZone>;
   private readonly mutex = createMutex();
   private lastSequence = 0;
+  private hasUnpublishedChanges = false;
   private isClosed = false;
 
-  private constructor(storage: KeyValueStorage, userId: string, zones: Map<string, LocalZone>) {
+  private constructor(storage: ReplicaStorage, userId: string, zones: Map<string, LocalZone>) {
     this.storage = storage;
     this.userId = userId;
     this.zones = zones;
     for (const { queue } of zones.values()) {
-      for (const { sequence } of queue.values())
+      for (const { sequence } of queue.values()) {
         this.lastSequence = Math.max(this.lastSequence, sequence ?? 0);
+      }
     }
   }
 
-  static async load(storage: KeyValueStorage, userId: string): Promise<Replica> {
-    return new Replica(storage, userId, await loadZones(storage, userId));
+  static async load(keyValueStorage: KeyValueStorage, userId: string): Promise<Replica> {
+    const storage = new ReplicaStorage(keyValueStorage, userId);
+    return new Replica(storage, userId, await storage.loadZones());
   }
 
   /** Waits for the writes already requested, and rejects later ones. */
@@ -56,7 +56,7 @@ export class Replica {
   }
 
   getRecords(zoneId: string): ZoneRecords {
-    return this.getZone(zoneId).records;
+    return this.getZone(zoneId).getRecords();
   }
 
   getZoneState(zoneId: string): ZoneState {
@@ -68,12 +68,11 @@ export class Replica {
   }
 
   isQueued(zoneId: string, record: { type: string; id: string }): boolean {
-    return this.getZone(zoneId).queue.has(this.getKey('record', zoneId, getCloudId(record)));
+    return typeof this.findEntry(zoneId, getCloudId(record))?.sequence === 'number';
   }
 
-  async readCoverImage(zoneId: string, bookId: string): Promise<string | null> {
-    const key = this.getKey('image', zoneId, getCloudId({ type: 'coverImage', id: bookId }));
-    return (await this.storage.getMany([key]))[key] || null;
+  readCoverImage(zoneId: string, bookId: string): Promise<string | null> {
+    return this.storage.readImage(zoneId, getCloudId({ type: 'coverImage', id: bookId }));
   }
 
   /**
@@ -81,24 +80,20 @@ export class Replica {
    * note always goes to the account's own zone, whatever `clubId` is.
    */
   write(clubId: string, now: number, getChanges: () => Change[]): Promise<void> {
-    return this.runExclusive(() =>
-      this.commitUpdates(
-        getChanges().map((change) => {
-          const zoneId = change.type === 'privateNote' ? getPrivateZoneId(this.userId) : clubId;
-          const cloudId = getCloudId(change);
-          const previous = this.findEntry(zoneId, cloudId);
-          const { record, dataUri } = detachImageData(
-            createRecord(change, previous?.record, this.userId, now),
-          );
-          const entry = {
-            record,
-            version: previous?.version ?? null,
-            sequence: ++this.lastSequence,
-          };
-          return { zoneId, cloudId, entry, dataUri };
-        }),
-      ),
-    );
+    return this.runExclusive(async () => {
+      const updates = getChanges().map((change) => {
+        const zoneId = change.type === 'privateNote' ? getPrivateZoneId(this.userId) : clubId;
+        const cloudId = getCloudId(change);
+        const previous = this.findEntry(zoneId, cloudId);
+        const { record, dataUri } = detachImageData(
+          createRecord(change, previous?.record, this.userId, now),
+        );
+        const entry = { record, version: previous?.version ?? null, sequence: ++this.lastSequence };
+        return { zoneId, cloudId, entry, dataUri };
+      });
+      await this.commitUpdates(updates);
+      this.publishChanges();
+    });
   }
 
   /** Encodes `change` for a push that bypasses the queue. Nothing is stored. */
@@ -109,8 +104,11 @@ export class Replica {
     return { id, payload, version: previous?.version ?? null };
   }
 
-  /** Merges records that are in the cloud, and stores `token` in the same write. */
-  merge(zoneId: string, cloudRecords: CloudRecord[], token: string | null): Promise<void> {
+  /**
+   * Merges records that are in the cloud, then stores `newToken` if it is given. The caller calls
+   * `publishChanges` after its last page.
+   */
+  merge(zoneId: string, cloudRecords: CloudRecord[], newToken?: string): Promise<void> {
     return this.runExclusive(async () => {
       const updates: EntryUpdate[] = [];
       for (const { id: cloudId, payload, version } of cloudRecords) {
@@ -118,30 +116,26 @@ export class Replica {
         if (local?.version === version) continue;
         const { record, dataUri } = detachImageData(parseRecord(cloudId, payload));
         const entry = mergeEntry(local, record, version, ++this.lastSequence);
-        updates.push({
-          zoneId,
-          cloudId,
-          entry,
-          dataUri: entry.record === record ? dataUri : undefined,
-        });
+        const isReplaced = entry.record === record;
+        updates.push({ zoneId, cloudId, entry, dataUri: isReplaced ? dataUri : undefined });
       }
-      const state = { isUploaded: true, token };
-      const isNewZone = !this.getZoneState(zoneId).isUploaded;
+      const { isUploaded, token } = this.getZoneState(zoneId);
+      const state = { isUploaded: true, token: newToken ?? token };
       // The stored token stays valid after an empty page, so an idle sync writes nothing.
-      const mustStore =
-        isNewZone ||
-        updates.length > 0 ||
-        (cloudRecords.length > 0 && token !== this.getZoneState(zoneId).token);
-      await this.commitUpdates(
-        updates,
-        mustStore ? { [this.getKey('zone', zoneId)]: JSON.stringify(state) } : {},
-      );
+      const mustStoreState = !isUploaded || (cloudRecords.length > 0 && state.token !== token);
+      await this.commitUpdates(updates, mustStoreState ? { id: zoneId, state } : undefined);
       this.addZone(zoneId).state = state;
     });
   }
 
   markUploaded(zoneId: string): Promise<void> {
-    return this.merge(zoneId, [], this.getZoneState(zoneId).token);
+    return this.merge(zoneId, []);
+  }
+
+  publishChanges(): void {
+    if (!this.hasUnpublishedChanges) return;
+    this.hasUnpublishedChanges = false;
+    this.onChange();
   }
 
   /** The oldest `maxCount` queued records. */
@@ -154,12 +148,8 @@ export class Replica {
       for (const { record, version, sequence } of entries) {
         if (!record) continue;
         const dataUri = isCoverImage(record) ? await this.readCoverImage(zoneId, record.id) : null;
-        uploads.push({
-          id: getCloudId(record),
-          payload: JSON.stringify(attachImageData(record, dataUri)),
-          version,
-          sequence,
-        });
+        const payload = JSON.stringify(attachImageData(record, dataUri));
+        uploads.push({ id: getCloudId(record), payload, version, sequence });
       }
       return uploads;
     });
@@ -171,29 +161,21 @@ export class Replica {
     uploads: Upload[],
     versions: Record<string, string>,
   ): Promise<void> {
-    return this.runExclusive(() =>
-      this.commitUpdates(
-        uploads.flatMap(({ id: cloudId, sequence: uploadedSequence }) => {
-          const local = this.findEntry(zoneId, cloudId);
-          if (!local) return [];
-          const sequence = local.sequence === uploadedSequence ? null : local.sequence;
-          return {
-            zoneId,
-            cloudId,
-            entry: { record: local.record, version: versions[cloudId] ?? null, sequence },
-          };
-        }),
-      ),
-    );
+    return this.updateEntries(zoneId, uploads, (entry, { id, sequence }) => ({
+      record: entry.record,
+      version: versions[id] ?? null,
+      sequence: entry.sequence === sequence ? null : entry.sequence,
+    }));
+  }
+
+  /** Makes the next push create `uploads`, which the cloud does not have. */
+  clearVersions(zoneId: string, uploads: Upload[]): Promise<void> {
+    return this.updateEntries(zoneId, uploads, (entry) => ({ ...entry, version: null }));
   }
 
   removeZone(zoneId: string): Promise<void> {
     return this.runExclusive(async () => {
-      const prefixes = KEY_KINDS.map((kind) => this.getKey(kind, zoneId));
-      const keys = await this.storage.getAllKeys();
-      await this.storage.removeMany(
-        keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix))),
-      );
+      await this.storage.removeZone(zoneId);
       this.zones.delete(zoneId);
       this.onChange();
     });
@@ -206,45 +188,39 @@ export class Replica {
     });
   }
 
-  private async commitUpdates(
-    updates: EntryUpdate[],
-    values: Record<string, string> = {},
+  private updateEntries(
+    zoneId: string,
+    uploads: Upload[],
+    getUpdatedEntry: (entry: Entry, upload: Upload) => Entry,
   ): Promise<void> {
-    if (updates.length === 0 && Object.keys(values).length === 0) return;
-    const keyedUpdates = updates.map(({ zoneId, cloudId, entry, dataUri }) => {
-      const key = this.getKey('record', zoneId, cloudId);
-      values[key] = JSON.stringify(entry);
-      if (dataUri !== undefined && isCoverImage(entry.record))
-        values[this.getKey('image', zoneId, cloudId)] = dataUri;
-      return { zoneId, key, entry };
+    return this.runExclusive(async () => {
+      const updates = uploads.flatMap((upload) => {
+        const entry = this.findEntry(zoneId, upload.id);
+        return entry ? { zoneId, cloudId: upload.id, entry: getUpdatedEntry(entry, upload) } : [];
+      });
+      await this.commitUpdates(updates);
+      this.publishChanges();
     });
-    await this.storage.setMany(values);
-
-    for (const zoneId of new Set(updates.map((update) => update.zoneId))) {
-      const zone = this.addZone(zoneId);
-      const changedRecords = [];
-      for (const { key, entry } of keyedUpdates.filter((update) => update.zoneId === zoneId)) {
-        if (entry.record && entry.record !== zone.entries.get(key)?.record)
-          changedRecords.push(entry.record);
-        zone.entries.set(key, entry);
-        if (entry.sequence === null) zone.queue.delete(key);
-        else zone.queue.set(key, entry);
-      }
-      if (changedRecords.length > 0) zone.records = applyChanges(zone.records, changedRecords);
-    }
-    this.onChange();
   }
 
-  private getKey(kind: KeyKind, zoneId: string, cloudId?: string): string {
-    return getStorageKey(kind, this.userId, zoneId, cloudId);
+  private async commitUpdates(
+    updates: EntryUpdate[],
+    zone?: { id: string; state: ZoneState },
+  ): Promise<void> {
+    if (updates.length === 0 && !zone) return;
+    await this.storage.writeUpdates(updates, zone);
+    for (const { zoneId, cloudId, entry } of updates) {
+      this.addZone(zoneId).setEntry(this.storage.getKey('record', zoneId, cloudId), entry);
+      this.hasUnpublishedChanges = true;
+    }
   }
 
   private findEntry(zoneId: string, cloudId: string): Entry | undefined {
-    return this.zones.get(zoneId)?.entries.get(this.getKey('record', zoneId, cloudId));
+    return this.zones.get(zoneId)?.entries.get(this.storage.getKey('record', zoneId, cloudId));
   }
 
   private getZone(zoneId: string): LocalZone {
-    return this.zones.get(zoneId) ?? createLocalZone();
+    return this.zones.get(zoneId) ?? new LocalZone();
   }
 
   private addZone(zoneId: string): LocalZone {

@@ -15,11 +15,15 @@ export type SyncObserver = {
   onSyncEnd(outcome: SyncOutcome): void;
   /** Called once per refusal, until that zone syncs again. */
   onRefusal(zoneId: string, code: CloudErrorCode): void;
+  /** Awaited after each successful sync of a zone, which proves that the account can access it. */
+  onZoneSynced(zoneId: string): Promise<void>;
   /** Awaited before a zone that the account can no longer access is removed from the device. */
   onAccessLost(zoneId: string): Promise<void>;
 };
 
 const REFUSAL_CODES: CloudErrorCode[] = ['quotaExceeded', 'permissionDenied', 'tooLarge'];
+/** Failures that would repeat for every other zone. */
+const ACCOUNT_WIDE_CODES: CloudErrorCode[] = ['offline', 'notAuthenticated', 'rateLimited'];
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
@@ -60,12 +64,7 @@ export class SyncEngine {
       ...new Set([...this.scope.replica.listZoneIds(), ...(listedZoneIds ?? [])]),
     ].sort((first, second) => Number(isClubZoneId(first)) - Number(isClubZoneId(second)));
     for (const zoneId of zoneIds) {
-      if (
-        errors.some((error) =>
-          hasCloudErrorCode(error, 'offline', 'notAuthenticated', 'rateLimited'),
-        )
-      )
-        break;
+      if (errors.some((error) => hasCloudErrorCode(error, ...ACCOUNT_WIDE_CODES))) break;
       await this.syncOrRemoveZone(zoneId, listedZoneIds).catch((error) => errors.push(error));
     }
     if (this.isStopped) return;
@@ -95,7 +94,10 @@ export class SyncEngine {
     try {
       await syncZone(this.scope, zoneId);
       this.reportedRefusals.delete(zoneId);
+      if (!this.isStopped) await this.observer.onZoneSynced(zoneId);
     } catch (error) {
+      // After `stop`, the observer belongs to another account.
+      if (this.isStopped) throw error;
       // A listing can lag, so removal requires both a successful listing and the zone's own answer.
       if (
         hasCloudErrorCode(error, 'zoneNotFound') &&
@@ -104,6 +106,7 @@ export class SyncEngine {
       ) {
         await this.observer.onAccessLost(zoneId);
         await replica.removeZone(zoneId);
+        this.reportedRefusals.delete(zoneId);
         return;
       }
       if (

@@ -1,7 +1,7 @@
 import type { Change } from '@/domain/records/Change';
 import { hasCloudErrorCode } from '@/services/cloudSync/CloudError';
 import type { AccountCloud } from './AccountCloud';
-import type { Replica } from './Replica';
+import type { Replica, Upload } from './Replica';
 
 const MAX_BATCH_SIZE = 100;
 const MAX_CONFLICT_RETRIES = 5;
@@ -25,12 +25,9 @@ export class ZoneTransfer {
     await this.replica.markUploaded(this.zoneId);
   }
 
-  async pull(sinceToken = this.replica.getZoneState(this.zoneId).token): Promise<void> {
-    const page = await this.cloud.send((cloudSync) =>
-      cloudSync.pullChanges(this.zoneId, sinceToken),
-    );
-    await this.replica.merge(this.zoneId, page.records, page.token);
-    if (page.hasMore) await this.pull(page.token);
+  /** Merges the changes since the stored token. */
+  async pull(): Promise<void> {
+    await this.pullSince(this.replica.getZoneState(this.zoneId).token);
   }
 
   /** Uploads the queue in order until it is empty. */
@@ -53,8 +50,7 @@ export class ZoneTransfer {
           hasCloudErrorCode(error, 'conflict') &&
           ++conflictCount <= MAX_CONFLICT_RETRIES
         ) {
-          // The last retry pulls the whole zone, in case the token skipped the conflicting version.
-          await this.pull(conflictCount === MAX_CONFLICT_RETRIES ? null : undefined);
+          await (conflictCount < MAX_CONFLICT_RETRIES ? this.pull() : this.repairVersions(uploads));
         } else {
           throw error;
         }
@@ -71,7 +67,38 @@ export class ZoneTransfer {
     await this.replica.merge(
       this.zoneId,
       records.map((record) => ({ ...record, version: versions[record.id] ?? null })),
-      this.replica.getZoneState(this.zoneId).token,
+    );
+    this.replica.publishChanges();
+  }
+
+  /** Resolves with the ids of the pulled records. The store sees all pages as one change. */
+  private async pullSince(sinceToken: string | null): Promise<string[]> {
+    const pulledIds: string[] = [];
+    let token = sinceToken;
+    try {
+      for (;;) {
+        const page = await this.cloud.send((cloudSync) =>
+          cloudSync.pullChanges(this.zoneId, token),
+        );
+        await this.replica.merge(this.zoneId, page.records, page.token);
+        for (const { id } of page.records) pulledIds.push(id);
+        if (!page.hasMore) return pulledIds;
+        token = page.token;
+      }
+    } finally {
+      this.replica.publishChanges();
+    }
+  }
+
+  /**
+   * Resolves a conflict that incremental pulls do not explain: the token skipped a version, or the
+   * cloud lost one of `uploads`. Either would otherwise block the queue forever.
+   */
+  private async repairVersions(uploads: Upload[]): Promise<void> {
+    const cloudIds = new Set(await this.pullSince(null));
+    await this.replica.clearVersions(
+      this.zoneId,
+      uploads.filter(({ id }) => !cloudIds.has(id)),
     );
   }
 }

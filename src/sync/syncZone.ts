@@ -8,7 +8,10 @@ import { hasCloudErrorCode } from '@/services/cloudSync/CloudError';
 import { getCommandContext, writeCommand, type SyncScope } from './SyncScope';
 import { ZoneTransfer } from './ZoneTransfer';
 
-/** On the owner's device: revokes the access of members who left, and records removals made in the system sheet. */
+/**
+ * On the owner's device: revokes the access of members who left, and records removals made in the
+ * system sheet.
+ */
 async function reconcileMembers(scope: SyncScope, zoneId: string): Promise<void> {
   const context = getCommandContext(scope, zoneId);
   const members = listValues(context.records.member).filter(

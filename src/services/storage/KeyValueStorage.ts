@@ -1,4 +1,7 @@
-/** The subset of AsyncStorage that the app uses. `setMany` and `removeMany` are atomic. */
+/**
+ * The subset of AsyncStorage that the app uses. A `setMany` or `removeMany` call of up to 999 keys
+ * is atomic. A larger call is applied in the order of its keys, and can stop after any 999.
+ */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
