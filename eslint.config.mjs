@@ -14,7 +14,7 @@ const allowedLayers = {
   components: ['domain', 'theme'],
   features: ['domain', 'services', 'state', 'theme', 'components', 'navigation'],
   screens: ['domain', 'state', 'theme', 'components', 'features', 'navigation'],
-  navigation: ['state', 'theme', 'components', 'features', 'screens'],
+  navigation: ['domain', 'state', 'theme', 'components', 'features', 'screens'],
 };
 
 const sourcePatterns = [

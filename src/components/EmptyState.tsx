@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '@/theme/createStyles';
+import { radii, spacing } from '@/theme/dimensions';
+import { BookCover } from './BookCover';
+import { Icon, type IconType } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+type Props = {
+  /** Without an icon, the illustration is a fan of book covers. */
+  icon?: IconType;
+  title: string;
+  message: string;
+  /** The next actions. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ icon, title, message, children }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="xl" style={styles.container}>
+      <Column align="center" gap="sm">
+        {icon ? (
+          <View style={styles.iconTile}>
+            <Icon icon={icon} size={28} color="accentText" />
+          </View>
+        ) : (
+          <View style={styles.fan}>
+            <View style={styles.leftCover}>
+              <BookCover title="Emma" size="medium" />
+            </View>
+            <View style={styles.rightCover}>
+              <BookCover title="Persuasion" size="medium" />
+            </View>
+            <BookCover title="Little Women" size="large" />
+          </View>
+        )}
+        <Text variant="heading" role="heading" isCentered style={styles.text}>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered style={styles.text}>
+          {message}
+        </Text>
+      </Column>
+      {children ? <Column gap="sm">{children}</Column> : null}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
+  iconTile: {
+    width: 64,
+    height: 64,
+    marginBottom: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.accentSurface,
+  },
+  fan: { width: 208, marginBottom: spacing.lg, alignItems: 'center' },
+  leftCover: { position: 'absolute', left: 4, bottom: 12, transform: [{ rotate: '-11deg' }] },
+  rightCover: { position: 'absolute', right: 4, bottom: 12, transform: [{ rotate: '11deg' }] },
+  text: { maxWidth: '92%' },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { getBookTint } from '@/components/BookCover';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { Book } from '@/domain/books/selectBooks';
+import { ClubBookCover } from './ClubBookCover';
+import { describeBook } from './describeBook';
+
+type Props = {
+  clubId: string;
+  book: Book;
+  overline: ReactNode;
+  onPress: () => void;
+  children: ReactNode;
+};
+
+/** A tinted card with a large cover, for the current read and a poll's winner. */
+export function FeaturedBookCard({
+  clubId,
+  book,
+  overline,
+  onPress,
+  children,
+}: Props): ReactElement {
+  const details = describeBook(book);
+  return (
+    <Card tint={getBookTint(book.title)} onPress={onPress}>
+      <Row gap="lg">
+        <ClubBookCover clubId={clubId} book={book} size="large" />
+        <Column fill gap="sm">
+          <Column gap="xs">
+            {overline}
+            <Text variant="heading" numberOfLines={3}>
+              {book.title}
+            </Text>
+            {details !== '' && (
+              <Text variant="caption" numberOfLines={2}>
+                {details}
+              </Text>
+            )}
+          </Column>
+          {children}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { useSheet } from '@/components/sheet/SheetContext';
+import { selectCurrentBook, type Book } from '@/domain/books/selectBooks';
+import { useAppNavigation } from '@/navigation/types';
+import { useActions, useClubValue } from '@/state/RuntimeContext';
+import { reportErrors } from '../shared/reportErrors';
+
+/**
+ * Returns the function that makes a book the current read and shows it on Now. It asks what becomes
+ * of an unfinished current read. With none, it asks for confirmation only if given `confirmation`.
+ */
+export function useChooseBook(clubId: string): (book: Book, confirmation?: string) => unknown {
+  const navigation = useAppNavigation();
+  const sheet = useSheet();
+  const { chooseBook } = useActions();
+  const currentBook = useClubValue(clubId, selectCurrentBook);
+
+  return (book, confirmation) => {
+    async function choose(finishCurrent: boolean): Promise<boolean> {
+      const isChosen = await reportErrors(chooseBook(clubId, book.id, { finishCurrent }));
+      if (isChosen) navigation.popTo('ClubHome', { clubId, screen: 'Now', params: { clubId } });
+      return isChosen;
+    }
+
+    if (currentBook) {
+      return sheet.show({
+        title: `Read ${book.title} now?`,
+        message: `The club is reading ${currentBook.title}. Is that one finished, or does it go back to proposals?`,
+        buttons: [
+          { label: "It's finished", onPress: () => choose(true) },
+          { label: 'Back to proposals', variant: 'secondary', onPress: () => choose(false) },
+        ],
+      });
+    }
+    if (!confirmation) return choose(false);
+    return sheet.show({
+      title: `Read ${book.title} now?`,
+      message: confirmation,
+      buttons: [{ label: 'Make current read', onPress: () => choose(false) }],
+    });
+  };
+}

@@ -1,0 +1,112 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { RowGroupItem } from '@/components/RowGroup';
+import { ListScreen } from '@/components/screen/ListScreen';
+import { SearchField } from '@/components/SearchField';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toasts';
+import { listProposals } from '@/domain/books/listProposals';
+import { selectBooksByStatus } from '@/domain/books/selectBooks';
+import {
+  CANDIDATE_COUNT_MESSAGE,
+  MAX_CANDIDATES,
+  MIN_CANDIDATES,
+} from '@/domain/polls/pollCommands';
+import { CandidateRow } from '@/features/polls/CandidateRow';
+import { ClosingTimeField } from '@/features/polls/ClosingTimeField';
+import { LONG_LIST_LENGTH } from '@/features/proposals/ProposalFilters';
+import { reportErrors } from '@/features/shared/reportErrors';
+import { useDiscardGuard } from '@/features/shared/useDiscardGuard';
+import type { RouteProps } from '@/navigation/types';
+import { createId } from '@/state/createId';
+import { useActions, useClubValue } from '@/state/RuntimeContext';
+
+export function StartPollScreen({ route, navigation }: RouteProps<'StartPoll'>): ReactElement {
+  const { clubId, bookId: preselectedId } = route.params;
+  const { startPoll } = useActions();
+  const { proposed } = useClubValue(clubId, selectBooksByStatus);
+  const [pollId] = useState(createId);
+  const [checkedIds, setCheckedIds] = useState(preselectedId ? [preselectedId] : []);
+  const [closesAt, setClosesAt] = useState<number | null>(null);
+  const [query, setQuery] = useState('');
+  const markSaved = useDiscardGuard(
+    closesAt !== null || checkedIds.some((id) => id !== preselectedId),
+  );
+  const items = useMemo(
+    () =>
+      listProposals(proposed, { sort: 'newest', query }).map((book) => ({
+        type: 'book',
+        key: book.id,
+        book,
+      })),
+    [proposed, query],
+  );
+  // A checked book that someone withdraws meanwhile drops out of the selection.
+  const selectedIds = checkedIds.filter((id) => proposed.some((book) => book.id === id));
+  const areAllSelected = selectedIds.length === proposed.length;
+  const hasTooFew = selectedIds.length < MIN_CANDIDATES;
+
+  function toggleBook(bookId: string): void {
+    if (selectedIds.includes(bookId)) setCheckedIds(selectedIds.filter((id) => id !== bookId));
+    else if (selectedIds.length < MAX_CANDIDATES) setCheckedIds([...selectedIds, bookId]);
+    else showToast(`A poll has up to ${MAX_CANDIDATES} books`, { isError: true });
+  }
+
+  async function submit(): Promise<void> {
+    if (!(await reportErrors(startPoll(clubId, pollId, selectedIds, closesAt)))) return;
+    markSaved();
+    navigation.replace('Poll', { clubId, pollId });
+  }
+
+  return (
+    <ListScreen
+      title="Start ranked poll"
+      titleMode="compact"
+      backButton="close"
+      items={items}
+      renderItem={({ item: { book }, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+          <CandidateRow
+            clubId={clubId}
+            book={book}
+            isSelected={selectedIds.includes(book.id)}
+            onToggle={() => toggleBook(book.id)}
+          />
+        </RowGroupItem>
+      )}
+      footer={
+        <>
+          <Text variant="caption" isCentered aria-live="polite">
+            {selectedIds.length} selected · {CANDIDATE_COUNT_MESSAGE}
+          </Text>
+          <Button label="Start poll" isDisabled={hasTooFew} onPress={submit} />
+        </>
+      }
+    >
+      <ClosingTimeField value={closesAt} onChange={setClosesAt} />
+      <Row spread style={{ marginBottom: proposed.length <= MAX_CANDIDATES ? -12 : 0 }}>
+        <Text variant="overline" role="heading">
+          Books in the poll
+        </Text>
+        {proposed.length <= MAX_CANDIDATES && (
+          <Button
+            label={areAllSelected ? 'Select none' : 'Select all'}
+            variant="text"
+            isCompact
+            onPress={() => setCheckedIds(areAllSelected ? [] : proposed.map(({ id }) => id))}
+          />
+        )}
+      </Row>
+      {proposed.length > Math.max(LONG_LIST_LENGTH, MAX_CANDIDATES) && (
+        <SearchField
+          label="Filter proposals"
+          placeholder="Filter by title or author"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {items.length === 0 && <Text color="textSecondary">No matching proposals</Text>}
+    </ListScreen>
+  );
+}
