@@ -47,5 +47,6 @@ export function reorderPrompts(
   bookId: string,
   promptIds: string[],
 ): Change[] {
+  getExistingBook(records, bookId);
   return [putRecord('promptOrder', { ...records.promptOrder.get(bookId), bookId, promptIds })];
 }

@@ -117,6 +117,12 @@ describe('the upload queue', () => {
     });
   });
 
+  it('takes no prompt order for an unknown book, which other devices would reject', async () => {
+    const { owner, id } = await TestClub.create();
+
+    await expect(owner.actions.reorderPrompts(id, '', [])).rejects.toThrow('This book was deleted');
+  });
+
   it('reports an own ballot as queued until it uploads', async () => {
     const club = await TestClub.create();
     const bookIds = await club.proposeBooks('Dune', 'Kindred');
