@@ -6,6 +6,8 @@ import { getCoverColors } from '@/theme/coverPalette';
 import { createStyles } from '@/theme/createStyles';
 import { radii } from '@/theme/dimensions';
 import { Gradient } from './Gradient';
+import { Icon } from './Icon';
+import { BookOpenIcon } from './icons';
 import { Text } from './Text';
 
 export const COVER_WIDTHS = { tiny: 28, small: 42, medium: 66, large: 96 };
@@ -29,6 +31,7 @@ export function BookCover({ title, author, uri, size }: Props): ReactElement {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const [from, to] = getCoverColors(hashText(title));
   const width = COVER_WIDTHS[size];
+  const initials = getTitleInitials(title);
   const fontSize = Math.max(11, width * 0.3);
   return (
     <View
@@ -44,15 +47,19 @@ export function BookCover({ title, author, uri, size }: Props): ReactElement {
       ]}
     >
       <Gradient from={from} to={to} end={{ x: 0.6, y: 1 }} />
-      <Text
-        variant="heading"
-        color="onAccent"
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={{ fontSize, lineHeight: fontSize * 1.4 }}
-      >
-        {getTitleInitials(title)}
-      </Text>
+      {initials === '' ? (
+        <Icon icon={BookOpenIcon} size={fontSize} color="onAccent" />
+      ) : (
+        <Text
+          variant="heading"
+          color="onAccent"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={{ fontSize, lineHeight: fontSize * 1.4 }}
+        >
+          {initials}
+        </Text>
+      )}
       {size === 'large' && (
         <Text
           variant="overline"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { createStyles } from '@/theme/createStyles';
 import { radii, sizes, spacing } from '@/theme/dimensions';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 import { Icon } from './Icon';
 import { CheckIcon } from './icons';
 import { Row } from './Stack';
@@ -16,9 +17,10 @@ type Props = {
 
 export function Chip({ label, role, isSelected, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
-      <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
+      <Row gap="xs" style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected]}>
         {isSelected && role === 'checkbox' && (
           <Icon icon={CheckIcon} size={14} color="accentText" />
         )}
@@ -42,5 +44,6 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  narrow: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/dimensions';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 import { BookCover } from './BookCover';
 import { Icon, type IconType } from './Icon';
 import { Column } from './Stack';
@@ -18,22 +19,27 @@ type Props = {
 
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const sideCoverSize = isNarrow ? 'small' : 'medium';
   return (
-    <Column gap="xl" style={styles.container}>
+    <Column
+      gap={isNarrow ? 'lg' : 'xl'}
+      style={[styles.container, isNarrow && styles.narrowContainer]}
+    >
       <Column align="center" gap="sm">
         {icon ? (
           <View style={styles.iconTile}>
             <Icon icon={icon} size={28} color="accentText" />
           </View>
         ) : (
-          <View style={styles.fan}>
+          <View style={[styles.fan, isNarrow && styles.narrowFan]}>
             <View style={styles.leftCover}>
-              <BookCover title="Emma" size="medium" />
+              <BookCover title="Emma" size={sideCoverSize} />
             </View>
             <View style={styles.rightCover}>
-              <BookCover title="Persuasion" size="medium" />
+              <BookCover title="Persuasion" size={sideCoverSize} />
             </View>
-            <BookCover title="Little Women" size="large" />
+            <BookCover title="Little Women" size={isNarrow ? 'medium' : 'large'} />
           </View>
         )}
         <Text variant="heading" role="heading" isCentered style={styles.text}>
@@ -60,6 +66,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.accentSurface,
   },
   fan: { width: 208, marginBottom: spacing.lg, alignItems: 'center' },
+  narrowContainer: { paddingVertical: spacing.lg },
+  narrowFan: { width: 146, marginBottom: spacing.xs },
   leftCover: { position: 'absolute', left: 4, bottom: 12, transform: [{ rotate: '-11deg' }] },
   rightCover: { position: 'absolute', right: 4, bottom: 12, transform: [{ rotate: '11deg' }] },
   text: { maxWidth: '92%' },

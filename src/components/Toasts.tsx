@@ -18,7 +18,6 @@ const LONG_DURATION_MS = 6000;
 export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
-    type: 'message',
     text1: message,
     props: options,
     visibilityTime: options.isError || options.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
@@ -61,7 +60,9 @@ const config: ToastConfig = {
 /** Toasts appear below the screen's bar, so that they cover neither Back nor the primary action. */
 export function Toasts(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} topOffset={insets.top + sizes.touchTarget + spacing.md} />;
+  return (
+    <Toast type="message" config={config} topOffset={insets.top + sizes.touchTarget + spacing.md} />
+  );
 }
 
 const useStyles = createStyles((colors) => ({

@@ -23,6 +23,17 @@ export function joinDetails(...parts: (string | number | false | null | undefine
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Shortens `text` to `maxLength` code points, the last of which is an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  return characters.length > maxLength
+    ? `${characters
+        .slice(0, maxLength - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}
+
 /** A 32-bit FNV-1a hash with a final avalanche step, identical on every device. */
 export function hashText(text: string): number {
   let hash = 0x811c9dc5;

@@ -26,7 +26,7 @@ export type RootStackParams = {
   BookForm: ClubParams & { bookId?: string; isPastRead?: boolean };
   StartPoll: ClubParams & { bookId?: string };
   Poll: ClubParams & { pollId: string };
-  Meeting: ClubParams & { meetingId: string };
+  Meeting: ClubParams & { meetingId: string; isReadOnly?: boolean };
   MeetingForm: ClubParams & { meetingId?: string };
   NoteForm: ClubParams & { bookId: string; note?: NoteRef };
   PromptForm: ClubParams & { bookId: string; promptId?: string };

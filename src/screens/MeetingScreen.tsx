@@ -33,7 +33,7 @@ import {
 } from '@/state/RuntimeContext';
 
 export function MeetingScreen({ route }: RouteProps<'Meeting'>): ReactElement {
-  const { clubId, meetingId } = route.params;
+  const { clubId, meetingId, isReadOnly } = route.params;
   const { shareSheet, externalApps } = useServices();
   const { sync } = useActions();
   const context = useClubContext(clubId);
@@ -64,7 +64,7 @@ export function MeetingScreen({ route }: RouteProps<'Meeting'>): ReactElement {
               )
             }
           />
-          {canManage(context, meeting.hostId) && (
+          {!isReadOnly && canManage(context, meeting.hostId) && (
             <IconButton
               icon={EllipsisIcon}
               label="Meeting options"

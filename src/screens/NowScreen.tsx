@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/Banner';
-import { UserPlusIcon } from '@/components/icons';
 import { Screen } from '@/components/screen/Screen';
 import { selectCurrentBook } from '@/domain/books/selectBooks';
 import { selectClub, selectMembers } from '@/domain/clubs/selectClub';
@@ -9,10 +7,9 @@ import { findNextMeeting } from '@/domain/meetings/selectMeetings';
 import { findUpNext, listUndecidedPolls } from '@/domain/polls/selectPolls';
 import { CurrentReadCard } from '@/features/books/CurrentReadCard';
 import { NoCurrentReadCard } from '@/features/books/NoCurrentReadCard';
+import { SuggestedSteps } from '@/features/clubs/SuggestedSteps';
 import { useTabFrame } from '@/features/clubs/useTabFrame';
 import { MeetingCard } from '@/features/meetings/MeetingCard';
-import { NoMeetingCard } from '@/features/meetings/NoMeetingCard';
-import { useInvite } from '@/features/members/useInvite';
 import { PollCard } from '@/features/polls/PollCard';
 import { UpNextCard } from '@/features/polls/UpNextCard';
 import type { TabProps } from '@/navigation/types';
@@ -23,7 +20,7 @@ export function NowScreen({ route, navigation }: TabProps<'Now'>): ReactElement 
   const { records } = useClubContext(clubId);
   const now = useNow();
   const frame = useTabFrame(clubId);
-  const invite = useInvite(clubId);
+
   const memberCount = selectMembers(records).length;
   const currentBook = selectCurrentBook(records);
   const polls = listUndecidedPolls(records, now);
@@ -47,18 +44,8 @@ export function NowScreen({ route, navigation }: TabProps<'Now'>): ReactElement 
       {polls.map((poll) => (
         <PollCard key={poll.id} clubId={clubId} poll={poll} />
       ))}
-      {meeting ? (
-        <MeetingCard clubId={clubId} meeting={meeting} />
-      ) : (
-        <NoMeetingCard clubId={clubId} />
-      )}
-      {memberCount === 1 && (
-        <Banner
-          icon={UserPlusIcon}
-          message="It's just you so far."
-          action={{ label: 'Invite members', onPress: invite }}
-        />
-      )}
+      {meeting && <MeetingCard clubId={clubId} meeting={meeting} />}
+      <SuggestedSteps clubId={clubId} needsMembers={memberCount === 1} needsMeeting={!meeting} />
     </Screen>
   );
 }

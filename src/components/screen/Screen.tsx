@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/theme/dimensions';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
-import { useFocusedInputVisibility } from './useFocusedInputVisibility';
+import { FocusedFieldContext, useFocusedFieldScroller } from './useFocusedFieldScroller';
 import { useRefreshControl, type RefreshProps } from './useRefreshControl';
 
 export type ScreenProps = FrameProps & RefreshProps & { children: ReactNode };
@@ -10,7 +10,8 @@ export type ScreenProps = FrameProps & RefreshProps & { children: ReactNode };
 /** A screen whose content is short enough to render at once. */
 export function Screen({ children, onRefresh, ...frameProps }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
-  const { scrollViewRef, revealFocusedInput, setScrollOffset } = useFocusedInputVisibility();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const fieldScroller = useFocusedFieldScroller(scrollViewRef);
   return (
     <ScreenFrame {...frameProps}>
       {({ heading, contentStyle, onScrollOffset }) => (
@@ -20,15 +21,15 @@ export function Screen({ children, onRefresh, ...frameProps }: ScreenProps): Rea
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
-          onLayout={revealFocusedInput}
+          onLayout={fieldScroller.revealField}
           onScroll={({ nativeEvent: { contentOffset } }) => {
-            setScrollOffset(contentOffset.y);
+            fieldScroller.setScrollOffset(contentOffset.y);
             onScrollOffset(contentOffset.y);
           }}
           contentContainerStyle={[contentStyle, styles.content]}
         >
           {heading}
-          {children}
+          <FocusedFieldContext value={fieldScroller}>{children}</FocusedFieldContext>
         </ScrollView>
       )}
     </ScreenFrame>

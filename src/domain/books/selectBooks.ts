@@ -1,10 +1,13 @@
 import { createSelector } from 'reselect';
+import { truncateText } from '../formatText';
 import type { RecordData } from '../records/recordSchemas';
 import { listValues, type ZoneRecords } from '../records/ZoneRecords';
 
 export type Book = RecordData<'book'>;
 export type Reading = RecordData<'reading'>;
 export type BookStatus = 'proposed' | 'current' | 'finished' | 'withdrawn' | 'deleted';
+
+export const SENTENCE_TITLE_LENGTH = 60;
 
 /** The reading chosen last, even if it has ended: an earlier one must never become current again. */
 export const selectLatestReading = createSelector(
@@ -56,9 +59,9 @@ export function findBook(
     : undefined;
 }
 
-/** The title of any book, including a deleted one that a poll or meeting still refers to. */
+/** A title short enough for a sentence. It also names a deleted book that a poll still refers to. */
 export function getBookTitle(records: ZoneRecords, bookId: string): string {
-  return records.book.get(bookId)?.title ?? 'Unknown book';
+  return truncateText(records.book.get(bookId)?.title ?? 'Unknown book', SENTENCE_TITLE_LENGTH);
 }
 
 export const selectBooksByStatus = createSelector(

@@ -16,10 +16,10 @@ export const inviteeEmailSchema = z
   .toLowerCase()
   .pipe(z.email('Enter an email address, like maya@example.com'));
 
-/** Extracts the link from a pasted invitation, which usually includes a message around it. */
+/** Extracts the link from a pasted invitation. It is the last one: the club's name may contain another. */
 export const invitationLinkSchema = z
   .string()
-  .transform((text) => /\b[a-z]{1,20}:\/\/[^\s<>"]*[^\s<>".,;!?)]/i.exec(text)?.[0] ?? '')
+  .transform((text) => text.match(/\b[a-z]{1,20}:\/\/[^\s<>"]*[^\s<>".,;!?)]/gi)?.at(-1) ?? '')
   .pipe(z.string().min(1, 'Paste the whole invitation link'));
 
 export type ClubInput = z.input<typeof clubInputSchema>;

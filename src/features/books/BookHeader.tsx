@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Book } from '@/domain/books/selectBooks';
 import { joinDetails } from '@/domain/formatText';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 import { ClubBookCover } from './ClubBookCover';
 import { describePageCount } from './describeBook';
 import type { BookControls } from './useBookControls';
@@ -28,7 +29,8 @@ export function getBookFrame(book: Book, { canEdit, showMenu }: BookControls): F
 type Props = { clubId: string; book: Book; badge: ComponentProps<typeof Badge> };
 
 export function BookHeader({ clubId, book, badge }: Props): ReactElement {
-  const isLong = book.title.length > LONG_TITLE_LENGTH;
+  const isNarrow = useIsNarrow();
+  const isLong = book.title.length > (isNarrow ? LONG_TITLE_LENGTH / 3 : LONG_TITLE_LENGTH);
   const figures = joinDetails(book.year, describePageCount(book));
   const Container = isLong ? Column : Row;
   return (
@@ -38,7 +40,12 @@ export function BookHeader({ clubId, book, badge }: Props): ReactElement {
         <Row>
           <Badge {...badge} />
         </Row>
-        <Text variant="heading" role="heading" selectable style={!isLong && styles.title}>
+        <Text
+          variant="heading"
+          role="heading"
+          selectable
+          style={!isLong && !isNarrow && styles.title}
+        >
           {book.title}
         </Text>
         {book.authors.length > 0 && <Text>{book.authors.join(', ')}</Text>}

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Book } from '@/domain/books/selectBooks';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 import { ClubBookCover } from './ClubBookCover';
 import { describeBook } from './describeBook';
 
@@ -23,11 +24,12 @@ export function FeaturedBookCard({
   onPress,
   children,
 }: Props): ReactElement {
+  const isNarrow = useIsNarrow();
   const details = describeBook(book);
   return (
     <Card tint={getBookTint(book.title)} onPress={onPress}>
       <Row gap="lg">
-        <ClubBookCover clubId={clubId} book={book} size="large" />
+        <ClubBookCover clubId={clubId} book={book} size={isNarrow ? 'medium' : 'large'} />
         <Column fill gap="sm">
           <Column gap="xs">
             {overline}

@@ -11,6 +11,7 @@ import { formatCount } from '@/domain/formatText';
 import { listValues } from '@/domain/records/ZoneRecords';
 import { useActions, useClubValue, useUserId } from '@/state/RuntimeContext';
 import { sizes, spacing } from '@/theme/dimensions';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 import { Byline } from '../members/Byline';
 import { reportErrors } from '../shared/reportErrors';
 
@@ -19,6 +20,7 @@ export function RatingCard({ clubId, bookId }: { clubId: string; bookId: string 
   const { rateBook } = useActions();
   const userId = useUserId();
   const ratings = useClubValue(clubId, (records) => records.rating.get(bookId));
+  const isNarrow = useIsNarrow();
   const average = getAverageRating(ratings);
   const countLabel = formatCount(ratings?.size ?? 0, 'rating');
 
@@ -38,7 +40,7 @@ export function RatingCard({ clubId, bookId }: { clubId: string; bookId: string 
 
   return (
     <Card style={styles.card}>
-      <Row spread wrap gap="xs">
+      <Row spread wrap style={styles.row}>
         <Column>
           <Text variant="overline">Your rating</Text>
           <RatingInput
@@ -50,9 +52,9 @@ export function RatingCard({ clubId, bookId }: { clubId: string; bookId: string 
           <Touchable
             aria-label={`Club average ${formatRating(average)}, ${countLabel}`}
             onPress={showRatings}
-            style={styles.average}
+            style={isNarrow ? styles.averageLine : styles.average}
           >
-            <Text variant="title">{formatRating(average)}</Text>
+            <Text variant={isNarrow ? 'heading' : 'title'}>{formatRating(average)}</Text>
             <Text variant="caption" color="accentText">
               {countLabel}
             </Text>
@@ -64,6 +66,14 @@ export function RatingCard({ clubId, bookId }: { clubId: string; bookId: string 
 }
 
 const styles = StyleSheet.create({
+  row: { gap: 0 },
   card: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  averageLine: {
+    width: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   average: { minWidth: sizes.touchTarget, alignItems: 'flex-end', paddingBottom: spacing.xs },
 });

@@ -1,12 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import {
-  CheckIcon,
-  MessageCircleQuestionMarkIcon,
-  NotebookPenIcon,
-  PlusIcon,
-} from '@/components/icons';
+import { CheckIcon, MessageCircleQuestionMarkIcon, NotebookPenIcon } from '@/components/icons';
 import { DragListScreen } from '@/components/screen/DragListScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Row } from '@/components/Stack';
@@ -107,7 +102,7 @@ export function ReadDetail({ clubId, book }: { clubId: string; book: Book }): Re
           <Button
             label={showsNotes ? 'Add a note' : 'Add a prompt'}
             variant={canFinish ? 'secondary' : 'primary'}
-            icon={PlusIcon}
+
             fill
             onPress={() =>
               navigation.navigate(showsNotes ? 'NoteForm' : 'PromptForm', { clubId, bookId })

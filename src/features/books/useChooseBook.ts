@@ -1,5 +1,6 @@
 import { useSheet } from '@/components/sheet/SheetContext';
-import { selectCurrentBook, type Book } from '@/domain/books/selectBooks';
+import { selectCurrentBook, SENTENCE_TITLE_LENGTH, type Book } from '@/domain/books/selectBooks';
+import { truncateText } from '@/domain/formatText';
 import { useAppNavigation } from '@/navigation/types';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
 import { reportErrors } from '../shared/reportErrors';
@@ -24,10 +25,10 @@ export function useChooseBook(clubId: string): (book: Book, confirmation?: strin
     if (currentBook) {
       return sheet.show({
         title: `Read ${book.title} now?`,
-        message: `The club is reading ${currentBook.title}. Is that one finished, or does it go back to proposals?`,
+        message: `The club is reading ${truncateText(currentBook.title, SENTENCE_TITLE_LENGTH)}. Is that one finished, or does it go back to proposals?`,
         buttons: [
-          { label: "It's finished", onPress: () => choose(true) },
-          { label: 'Back to proposals', variant: 'secondary', onPress: () => choose(false) },
+          { label: 'Mark it finished', onPress: () => choose(true) },
+          { label: 'Return it to proposals', variant: 'secondary', onPress: () => choose(false) },
         ],
       });
     }

@@ -43,7 +43,7 @@ export function ClubNotices(): ReactElement {
             tone="warning"
             icon={InfoIcon}
             message={message}
-            action={{ label: 'Got it', onPress: () => reportErrors(dismissRemovalNotice(clubId)) }}
+            action={{ label: 'Dismiss', onPress: () => reportErrors(dismissRemovalNotice(clubId)) }}
           />
         ))}
       {invitedClubIds.map((clubId) => (

@@ -75,7 +75,9 @@ export const HistoryRow = memo(function HistoryRow({
   return (
     <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
       {item.type === 'book' && <FinishedBookRow clubId={clubId} {...item.finishedBook} />}
-      {item.type === 'meeting' && <PastMeetingRow clubId={clubId} meeting={item.meeting} />}
+      {item.type === 'meeting' && (
+        <PastMeetingRow clubId={clubId} meeting={item.meeting} isReadOnly />
+      )}
       {item.type === 'poll' && <PollResultRow clubId={clubId} result={item.result} />}
     </RowGroupItem>
   );

@@ -14,6 +14,7 @@ import type { ZoneRecords } from '@/domain/records/ZoneRecords';
 import { useAppNavigation } from '@/navigation/types';
 import { useClubValue, useNow } from '@/state/RuntimeContext';
 import { spacing } from '@/theme/dimensions';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 import { DateTile } from './DateTile';
 import { RsvpControl } from './RsvpControl';
 import { useHostLabel } from './useHostLabel';
@@ -33,6 +34,7 @@ export const MeetingCard = memo(function MeetingCard({
     clubId,
     useShallow((records: ZoneRecords) => listMembersByAnswer(records, meeting.id, 'going')),
   );
+  const isNarrow = useIsNarrow();
   const venue = meeting.location || (meeting.link && 'Online');
 
   return (
@@ -43,11 +45,11 @@ export const MeetingCard = memo(function MeetingCard({
       >
         <DateTile time={meeting.startsAt} />
         <Column fill>
-          <Row spread wrap gap="xs">
+          <Row spread gap="xs">
             <Text variant="itemTitle">
               {formatDate(meeting.startsAt, { weekday: 'long' })}, {formatTime(meeting.startsAt)}
             </Text>
-            <AvatarStack members={attendees} maxCount={3} />
+            {!isNarrow && <AvatarStack members={attendees} maxCount={3} />}
           </Row>
           <Text variant="caption" numberOfLines={2}>
             {joinDetails(describeMeetingTiming(meeting, now), hostLabel)}

@@ -42,6 +42,7 @@ export function MeetingDetails({ clubId, meeting, showsReminders }: Props): Reac
         <ListRow
           icon={BookOpenIcon}
           title={book.title}
+          titleLineCount={2}
           trailingIcon={ChevronRightIcon}
           onPress={() => navigation.navigate('Book', { clubId, bookId: book.id })}
         />
@@ -61,7 +62,7 @@ export function MeetingDetails({ clubId, meeting, showsReminders }: Props): Reac
           icon={LinkIcon}
           role="link"
           title={link.replace(/^https?:\/\/|\/$/g, '')}
-          titleLineCount={2}
+          titleLineCount={1}
           trailingIcon={ExternalLinkIcon}
           onPress={() => reportErrors(externalApps.openUrl(link))}
         />

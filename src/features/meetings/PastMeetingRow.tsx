@@ -10,13 +10,13 @@ import { useClubValue, useNow } from '@/state/RuntimeContext';
 import { DateTile } from './DateTile';
 import { useHostLabel } from './useHostLabel';
 
+type Props = { clubId: string; meeting: Meeting; isReadOnly?: boolean };
+
 export const PastMeetingRow = memo(function PastMeetingRow({
   clubId,
   meeting,
-}: {
-  clubId: string;
-  meeting: Meeting;
-}): ReactElement {
+  isReadOnly = false,
+}: Props): ReactElement {
   const navigation = useAppNavigation();
   const now = useNow();
   const hostLabel = useHostLabel(clubId, meeting);
@@ -28,7 +28,7 @@ export const PastMeetingRow = memo(function PastMeetingRow({
       subtitle={joinDetails(formatWeekdayAndDay(meeting.startsAt, now), hostLabel)}
       leading={<DateTile time={meeting.startsAt} isPast />}
       trailingIcon={ChevronRightIcon}
-      onPress={() => navigation.navigate('Meeting', { clubId, meetingId: meeting.id })}
+      onPress={() => navigation.navigate('Meeting', { clubId, meetingId: meeting.id, isReadOnly })}
     />
   );
 });

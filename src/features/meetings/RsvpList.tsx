@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { AvatarStack } from '@/components/Avatar';
-import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { toPerson } from '@/domain/clubs/selectClub';
 import { formatList } from '@/domain/formatText';
 import { listMembersByAnswer } from '@/domain/meetings/selectMeetings';
 import { useClubContext } from '@/state/RuntimeContext';
+import { spacing } from '@/theme/dimensions';
 import { RSVP_OPTIONS } from './RsvpControl';
 
 /** The names behind each answer. */
@@ -26,15 +27,17 @@ export function RsvpList({
     <Section title="RSVPs">
       <RowGroup>
         {groups.map(({ label, members }) => (
-          <ListRow
-            key={label}
-            title={`${label} · ${members.length}`}
-            trailing={<AvatarStack members={members} maxCount={4} />}
-          >
+          <Column key={label} style={{ padding: spacing.md }}>
+            <Row spread>
+              <Text variant="button">
+                {label} · {members.length}
+              </Text>
+              <AvatarStack members={members} />
+            </Row>
             <Text variant="caption">
               {formatList(members.map((member) => toPerson(member).name))}
             </Text>
-          </ListRow>
+          </Column>
         ))}
       </RowGroup>
     </Section>

@@ -1,5 +1,6 @@
 import { PencilIcon, TrashIcon } from '@/components/icons';
 import { useSheet, type SheetOption } from '@/components/sheet/SheetContext';
+import { truncateText } from '@/domain/formatText';
 import { canManage } from '@/domain/permissions';
 import { useClubValue } from '@/state/RuntimeContext';
 import { reportErrors } from '../shared/reportErrors';
@@ -24,13 +25,9 @@ export function useEditOptions(
   );
 
   function confirmDelete(): void {
-    const characters = Array.from(item.text);
-    const excerpt =
-      characters.slice(0, EXCERPT_LENGTH).join('') +
-      (characters.length > EXCERPT_LENGTH ? '…' : '');
     sheet.show({
       title: `Delete this ${noun}?`,
-      message: `“${excerpt}” will be deleted. This can't be undone.`,
+      message: `“${truncateText(item.text, EXCERPT_LENGTH)}” will be deleted. This can't be undone.`,
       buttons: [
         { label: `Delete ${noun}`, variant: 'danger', onPress: () => reportErrors(onDelete()) },
       ],

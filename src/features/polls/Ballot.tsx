@@ -16,13 +16,20 @@ import { findBallot, shuffleCandidates } from '@/domain/polls/selectBallots';
 import type { Poll } from '@/domain/polls/selectPolls';
 import { useAppNavigation } from '@/navigation/types';
 import { useActions, useClubContext, useNow } from '@/state/RuntimeContext';
+import { spacing } from '@/theme/dimensions';
 import { reportErrors } from '../shared/reportErrors';
 import { SyncStatus } from '../shared/SyncStatus';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { RankedRow, UnrankedRow } from './BallotRows';
 import { TurnoutSummary } from './TurnoutSummary';
-import { useIsBallotQueued } from './useIsBallotQueued';
+import { BALLOT_UPLOAD_MESSAGES, useBallotUploadStatus } from './useBallotUploadStatus';
 import { usePollControls } from './usePollControls';
+
+const UPLOAD_BANNERS = {
+  uploaded: { tone: 'success', icon: CircleCheckIcon },
+  uploading: { tone: 'neutral', icon: CloudUploadIcon },
+  delayed: { tone: 'warning', icon: CloudUploadIcon },
+} as const;
 
 type Props = {
   clubId: string;
@@ -40,7 +47,7 @@ export function Ballot({ clubId, poll, draft, onDraftChange }: Props): ReactElem
   const { records, userId } = context;
   const now = useNow();
   const controls = usePollControls(clubId, poll);
-  const isQueued = useIsBallotQueued(poll.id);
+  const uploadStatus = useBallotUploadStatus(poll.id);
   useDiscardGuard(draft !== null);
 
   const findBooks = (bookIds: string[]): Book[] =>
@@ -65,15 +72,7 @@ export function Ballot({ clubId, poll, draft, onDraftChange }: Props): ReactElem
 
   const footer = isSubmitted ? (
     <>
-      {isQueued ? (
-        <Banner
-          tone="warning"
-          icon={CloudUploadIcon}
-          message="Saved on this phone, not uploaded yet"
-        />
-      ) : (
-        <Banner tone="success" icon={CircleCheckIcon} message="Your ballot is in" />
-      )}
+      <Banner {...UPLOAD_BANNERS[uploadStatus]} message={BALLOT_UPLOAD_MESSAGES[uploadStatus]} />
       <Row wrap>
         {isOwner(context) && (
           <Button
@@ -143,7 +142,7 @@ export function Ballot({ clubId, poll, draft, onDraftChange }: Props): ReactElem
               ))}
             </Section>
           )}
-          <Text variant="caption">
+          <Text variant="caption" style={{ paddingTop: spacing.sm }}>
             If your first choice is out, your vote moves to your next. You can change your ballot
             until the poll closes, and other members aren't shown it.
           </Text>

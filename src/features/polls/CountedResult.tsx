@@ -58,7 +58,7 @@ export function CountedResult({ clubId, result, winner }: Props & { winner: Book
         <RoundCard key={round.label} round={round} getTitle={getTitle} />
       ))}
       <Text variant="caption" isCentered>
-        A book wins when it passes the line: more than half of the votes.{'\n'}
+        The line marks half of the votes.{'\n'}
         {formatCount(result.ballots.length, 'ballot')} · Closed{' '}
         {formatDateTime(result.closedAt, now)}
       </Text>

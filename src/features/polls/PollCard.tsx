@@ -10,8 +10,9 @@ import { findBallot, getTurnout, shuffleCandidates } from '@/domain/polls/select
 import { getPollStatus, type Poll } from '@/domain/polls/selectPolls';
 import { useAppNavigation } from '@/navigation/types';
 import { useClubContext, useNow } from '@/state/RuntimeContext';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 import { ClubBookCover } from '../books/ClubBookCover';
-import { useIsBallotQueued } from './useIsBallotQueued';
+import { BALLOT_UPLOAD_MESSAGES, useBallotUploadStatus } from './useBallotUploadStatus';
 import { usePollControls } from './usePollControls';
 
 const PREVIEW_COVER_COUNT = 3;
@@ -23,13 +24,13 @@ export function PollCard({ clubId, poll }: { clubId: string; poll: Poll }): Reac
   const { records, userId } = context;
   const now = useNow();
   const { confirmClose } = usePollControls(clubId, poll);
-  const isQueued = useIsBallotQueued(poll.id);
+  const uploadStatus = useBallotUploadStatus(poll.id);
+  const isNarrow = useIsNarrow();
   const isOpen = getPollStatus(records, poll, now) === 'open';
   const hasVoted = Boolean(findBallot(records, poll.id, userId));
   const books = shuffleCandidates(poll, userId).flatMap((bookId) => records.book.get(bookId) ?? []);
   const openPoll = (): void => navigation.navigate('Poll', { clubId, pollId: poll.id });
-  const votedTitle = isQueued ? 'Your ballot will upload later' : 'Your ballot is in';
-  const openTitle = hasVoted ? votedTitle : 'Vote for the next read';
+  const openTitle = hasVoted ? BALLOT_UPLOAD_MESSAGES[uploadStatus] : 'Vote for the next read';
 
   return (
     <Card isHighlighted>
@@ -46,7 +47,7 @@ export function PollCard({ clubId, poll }: { clubId: string; poll: Poll }): Reac
           )}
         </Column>
         <Row gap="xs">
-          {books.slice(0, PREVIEW_COVER_COUNT).map((book) => (
+          {books.slice(0, isNarrow ? 0 : PREVIEW_COVER_COUNT).map((book) => (
             <ClubBookCover key={book.id} clubId={clubId} book={book} size="tiny" />
           ))}
         </Row>

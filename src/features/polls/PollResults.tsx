@@ -91,6 +91,7 @@ export function PollResults({ clubId, poll, hasUnsubmittedRanking }: Props): Rea
       }
       footer={
         isOwner(context) &&
+        (status === 'counting' || winner) &&
         canCancelPoll(records, poll, now) && (
           <>
             {canChoose && <Button label="Make current read" onPress={() => chooseBook(winner)} />}

@@ -54,15 +54,13 @@ export const ProposalCard = memo(function ProposalCard({
               {book.pitch}
             </Text>
           )}
-          {isInPoll && (
-            <Row>
-              <Badge label="In the poll" tone="accent" />
-            </Row>
-          )}
         </Column>
       </Touchable>
-      <Row style={styles.footer}>
-        <Byline clubId={clubId} memberId={book.proposerId} />
+      <Row wrap style={styles.footer}>
+        <View style={styles.belowCover}>{isInPoll && <Badge label="In poll" tone="accent" />}</View>
+        <Row fill>
+          <Byline clubId={clubId} memberId={book.proposerId} />
+        </Row>
         {isOwner && status === 'proposed' && (
           <Button
             label="Pick directly"
@@ -100,14 +98,20 @@ const PADDING = 14;
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, marginBottom: spacing.md },
-  // The footer overlaps the bottom of the summary, beside the cover.
+
   summary: { flexDirection: 'row', gap: PADDING, padding: PADDING, paddingBottom: 0 },
   besideMenu: { paddingRight: spacing.xl + spacing.xs },
   pitch: { fontSize: 14, lineHeight: 20 },
   footer: {
     minHeight: sizes.touchTarget,
-    marginLeft: COVER_WIDTHS.medium + 2 * PADDING,
+    rowGap: 0,
+    paddingLeft: PADDING,
     paddingRight: spacing.lg,
+  },
+  belowCover: {
+    minWidth: COVER_WIDTHS.medium,
+    marginRight: PADDING - spacing.sm,
+    alignItems: 'center',
   },
   menu: { position: 'absolute', top: 2, right: 2 },
 });
