@@ -1,6 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { getRecordId } from '@/domain/records/recordIds';
-import { listValues } from '@/domain/records/ZoneRecords';
 import type { Services } from '@/services/Services';
 import { AccountCloud } from '@/sync/AccountCloud';
 import { Replica } from '@/sync/Replica';
@@ -21,25 +20,26 @@ export type Session = SyncScope & { engine: SyncEngine; close(): Promise<void> }
 function listQueuedBallotPollIds(replica: Replica, zoneId: string): string[] {
   if (replica.getQueueLength(zoneId) === 0) return [];
   const { poll: polls, pollResult: results } = replica.getRecords(zoneId);
-  return listValues(polls)
-    .map((poll) => poll.id)
-    .filter(
-      (pollId) =>
-        !results.has(pollId) &&
-        replica.isQueued(zoneId, {
-          type: 'ballot',
-          id: getRecordId('ballot', { pollId, memberId: replica.userId }),
-        }),
-    );
+  const pollIds: string[] = [];
+  for (const pollId of polls.keys()) {
+    if (results.has(pollId)) continue;
+    const id = getRecordId('ballot', { pollId, memberId: replica.userId });
+    if (replica.isQueued(zoneId, { type: 'ballot', id })) pollIds.push(pollId);
+  }
+  return pollIds;
 }
 
 function publishReplica(store: AppStore, replica: Replica): void {
   const zoneIds = replica.listZoneIds();
   const zones = Object.fromEntries(zoneIds.map((zoneId) => [zoneId, replica.getRecords(zoneId)]));
+  const pollIds = zoneIds.flatMap((zoneId) => listQueuedBallotPollIds(replica, zoneId));
+  // An unchanged value keeps its identity, so that its subscribers do not render again.
   store.setState((state) => ({
     zones: shallow(state.zones, zones) ? state.zones : zones,
     queuedChangeCount: zoneIds.reduce((sum, zoneId) => sum + replica.getQueueLength(zoneId), 0),
-    queuedBallotPollIds: zoneIds.flatMap((zoneId) => listQueuedBallotPollIds(replica, zoneId)),
+    queuedBallotPollIds: shallow(state.queuedBallotPollIds, pollIds)
+      ? state.queuedBallotPollIds
+      : pollIds,
   }));
 }
 

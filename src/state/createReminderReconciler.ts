@@ -23,11 +23,11 @@ export function createReminderReconciler(
     return storage.setMany({ [SCHEDULED_REMINDERS_KEY]: JSON.stringify(scheduled) });
   }
 
-  /** Prompts at most once, and only while the user can see the prompt. */
-  async function obtainPermission(isNeeded: boolean): Promise<boolean> {
+  /** Prompts at most once, when a reminder is due to be scheduled and the app is visible. */
+  async function obtainPermission(): Promise<boolean> {
     let isGranted = await reminders.hasPermission();
     let wasRequested = isGranted || (await readValue(PERMISSION_REQUESTED_KEY)) === true;
-    if (isNeeded && !wasRequested && appLifecycle.isForeground()) {
+    if (!wasRequested && appLifecycle.isForeground() && computeExpected().length > 0) {
       isGranted = await reminders.requestPermission();
       await storage.setMany({ [PERMISSION_REQUESTED_KEY]: 'true' });
       wasRequested = true;
@@ -63,7 +63,7 @@ export function createReminderReconciler(
 
   return coalesceCalls(async () => {
     try {
-      const isGranted = await obtainPermission(computeExpected().length > 0);
+      const isGranted = await obtainPermission();
       if (store.getState().accountStatus !== 'loading')
         await applyReminders(isGranted ? computeExpected() : []);
     } catch (error) {

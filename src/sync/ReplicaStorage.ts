@@ -1,3 +1,4 @@
+import { MAX_BATCH_SIZE } from '@/services/storage/createBatchedStorage';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { isCoverImage } from './coverImageData';
 import { LocalZone, type ZoneState } from './LocalZone';
@@ -139,13 +140,17 @@ export class ReplicaStorage {
   }
 
   private async loadZone(zoneId: string, state: ZoneState, keys: string[]): Promise<LocalZone> {
-    const values = await this.storage.getMany(keys);
     const zone = new LocalZone();
     const corruptKeys: string[] = [];
-    for (const key of keys) {
-      const entry = parseEntry(values[key]);
-      if (entry) zone.addEntry(key, entry);
-      else corruptKeys.push(key);
+    // Reading in batches keeps only one batch of unparsed values in memory.
+    for (let index = 0; index < keys.length; index += MAX_BATCH_SIZE) {
+      const batchKeys = keys.slice(index, index + MAX_BATCH_SIZE);
+      const values = await this.storage.getMany(batchKeys);
+      for (const key of batchKeys) {
+        const entry = parseEntry(values[key]);
+        if (entry) zone.addEntry(key, entry);
+        else corruptKeys.push(key);
+      }
     }
     zone.state = {
       isUploaded:
