@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = Omit<TouchableProps, 'children' | 'style'> & {
   title: string;
-  /** `itemTitle` is bold and limited to two lines. `body` shows the whole text. */
+  /** `itemTitle` is bold and limited to three lines. `body` shows the whole text. */
   titleVariant?: 'body' | 'itemTitle';
   titleLineCount?: number;
   color?: ColorName;
@@ -28,7 +28,7 @@ type Props = Omit<TouchableProps, 'children' | 'style'> & {
 export function ListRow({
   title,
   titleVariant = 'body',
-  titleLineCount = titleVariant === 'itemTitle' ? 2 : undefined,
+  titleLineCount = titleVariant === 'itemTitle' ? 3 : undefined,
   color = 'textPrimary',
   subtitle,
   children,

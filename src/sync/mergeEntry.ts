@@ -11,14 +11,17 @@ export type Entry = {
 };
 
 /** Last writer wins. Ties are broken by content, which every device evaluates identically. */
-function isNewer(first: SyncRecord, second: SyncRecord): boolean {
+function takesPrecedence(first: SyncRecord, second: SyncRecord): boolean {
+  // A shared note's tombstone is final, or a concurrent edit would republish a note made private.
+  if (first.type === 'note' && (first.data === null) !== (second.data === null))
+    return first.data === null;
   if (first.updatedAt !== second.updatedAt) return first.updatedAt > second.updatedAt;
   return JSON.stringify(first) > JSON.stringify(second);
 }
 
 /**
  * Merges the cloud's copy of a record into the local entry. `remote` is `null` for an invalid
- * payload. A local copy that is newer than the cloud's is queued, at `nextSequence` if necessary.
+ * payload. A local copy that takes precedence is queued, at `nextSequence` if necessary.
  */
 export function mergeEntry(
   local: Entry | undefined,
@@ -28,7 +31,7 @@ export function mergeEntry(
 ): Entry {
   if (!remote) return { record: null, sequence: null, ...local, version };
   // A poll result is create-only, so the cloud's copy is final.
-  if (local?.record && remote.type !== 'pollResult' && isNewer(local.record, remote)) {
+  if (local?.record && remote.type !== 'pollResult' && takesPrecedence(local.record, remote)) {
     return { record: local.record, version, sequence: local.sequence ?? nextSequence };
   }
   return { record: remote, version, sequence: null };

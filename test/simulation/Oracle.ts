@@ -93,10 +93,14 @@ export class Oracle {
     for (const { zoneId, cloudId, record, previous } of this.dequeuedEdits) {
       const zone = cloud.zones[zoneId];
       const payload = zone?.changeLog[(zone.versions[cloudId] ?? 0) - 1]?.payload;
+      const cloudRecord = JSON.parse(payload ?? '{}');
+      // A shared note's tombstone supersedes every edit of that note, and nothing supersedes it.
+      if (record.type === 'note' && (record.data === null || cloudRecord.data === null)) {
+        this.check(cloudRecord.data === null, `The deleted note ${cloudId} is in the cloud.`);
+        continue;
+      }
       const isPresentOrSuperseded =
-        payload !== undefined &&
-        JSON.parse(payload).updatedAt >= record.updatedAt &&
-        payload !== JSON.stringify(previous);
+        cloudRecord.updatedAt >= record.updatedAt && payload !== JSON.stringify(previous);
       this.check(
         isPresentOrSuperseded,
         `Lost edit ${JSON.stringify(record)}; the cloud has ${payload}.`,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getExistingBook } from '../books/bookCommands';
 import type { CommandContext } from '../CommandContext';
+import { hashText } from '../formatText';
 import { canManage } from '../permissions';
 import { deleteRecord, putRecord, type Change } from '../records/Change';
 import type { RecordData } from '../records/recordSchemas';
@@ -58,10 +59,14 @@ export function createNote(
 export function updateNote(context: CommandContext, ref: NoteRef, input: NoteInput): Change[] {
   const note = getManagedNote(context, ref);
   const { text, isPrivate } = parseInput(noteInputSchema, input);
-  const write = putRecord(getNoteType(isPrivate), { ...note, text });
-  if (isPrivate === ref.isPrivate) return [write];
+  if (isPrivate === ref.isPrivate) return [putRecord(getNoteType(isPrivate), { ...note, text })];
   assertRule(note.authorId === context.userId, 'Only its author can change who sees a note');
-  return [write, deleteRecord(getNoteType(ref.isPrivate), note)];
+  // A shared note's tombstone is final, so each sharing uses an id that the club has not seen.
+  const id = isPrivate ? note.id : `${context.now}-${hashText(note.id)}`;
+  return [
+    putRecord(getNoteType(isPrivate), { ...note, id, text }),
+    deleteRecord(getNoteType(ref.isPrivate), note),
+  ];
 }
 
 export function deleteNote(context: CommandContext, ref: NoteRef): Change[] {

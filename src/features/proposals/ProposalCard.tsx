@@ -58,7 +58,7 @@ export const ProposalCard = memo(function ProposalCard({
       </Touchable>
       <Row wrap style={styles.footer}>
         <View style={styles.belowCover}>{isInPoll && <Badge label="In poll" tone="accent" />}</View>
-        <Row fill>
+        <Row fill style={styles.proposer}>
           <Byline clubId={clubId} memberId={book.proposerId} />
         </Row>
         {isOwner && status === 'proposed' && (
@@ -113,5 +113,6 @@ const styles = StyleSheet.create({
     marginRight: PADDING - spacing.sm,
     alignItems: 'center',
   },
+  proposer: { minWidth: 64 },
   menu: { position: 'absolute', top: 2, right: 2 },
 });

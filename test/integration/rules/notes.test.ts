@@ -101,6 +101,31 @@ describe('a private note', () => {
     expect(serializeSharedData()).not.toContain(TEXT);
   });
 
+  it("is not republished by the owner's later offline edit of its shared copy", async () => {
+    const { club, bookId, createNote, setPrivate, serializeSharedData } = await createFixture();
+    await createNote(false);
+    await club.syncAll();
+    await club.owner.goOffline();
+    await setPrivate(true);
+    await club.syncAll();
+    club.clock.advance(1000);
+    const sharedRef = { bookId, id: 'note', isPrivate: false };
+    await club.owner.actions.updateNote(club.id, sharedRef, { text: `${TEXT}!`, isPrivate: false });
+    await club.owner.goOnline();
+    await club.syncAll();
+    expect(serializeSharedData()).not.toContain(TEXT);
+  });
+
+  it('can be shared a second time', async () => {
+    const { club, createNote, setPrivate, getNotes } = await createFixture();
+    await createNote(false);
+    await setPrivate(true);
+    await club.syncAll();
+    await setPrivate(false);
+    await club.syncAll();
+    expect(getNotes(club.owner)).toMatchObject([{ text: TEXT }]);
+  });
+
   it('becomes one shared note when its author shares it', async () => {
     const { club, createNote, setPrivate, getNotes } = await createFixture();
     await createNote(true);
