@@ -16,14 +16,15 @@ export function Gradient({ from, to, opacity = 1, end }: Props): ReactElement {
   const id = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={styles.fill}>
-      <Svg width="100%" height="100%">
+      {/* A percentage-sized Rect keeps its first size on a phone, so the view box is stretched instead. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={id} x1={0} y1={0} x2={end.x} y2={end.y}>
             <Stop offset={0} stopColor={from} stopOpacity={opacity} />
             <Stop offset={1} stopColor={to ?? from} stopOpacity={to ? opacity : 0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        <Rect width={100} height={100} fill={`url(#${id})`} />
       </Svg>
     </View>
   );

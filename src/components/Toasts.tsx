@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStyles } from '@/theme/createStyles';
 import { radii, sizes, spacing } from '@/theme/dimensions';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { CircleAlertIcon, CircleCheckIcon } from './icons';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type ToastOptions = { isError?: boolean; action?: { label: string; onPress: () => unknown } };
 
@@ -38,15 +38,19 @@ function ToastMessage({
       />
       <Text style={styles.message}>{message}</Text>
       {action && (
-        <Button
-          label={action.label}
-          variant="text"
-          isCompact
+        <Touchable
+          // The toast's swipe handler would otherwise take over a tap that moves by a few points.
+          cancelable={false}
+          style={styles.action}
           onPress={() => {
             Toast.hide();
             action.onPress();
           }}
-        />
+        >
+          <Text variant="button" color="accentText">
+            {action.label}
+          </Text>
+        </Touchable>
       )}
     </Row>
   );
@@ -75,6 +79,12 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px -8px ${colors.scrim}`,
+  },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
   },
   message: { flex: 1, paddingVertical: 14 },
 }));

@@ -20,14 +20,14 @@ export function AcceptInvitationScreen({ route }: RouteProps<'AcceptInvitation'>
   const receivedUrl = route.params?.url;
   const { clipboard } = useServices();
   const hasAccount = useAppState((state) => state.accountStatus === 'ready');
-  const { isJoining, failure, accept } = useInvitationAcceptance(receivedUrl);
+  const { isJoining, failure, acceptUrl } = useInvitationAcceptance(receivedUrl);
   const [text, setText] = useState(receivedUrl ?? '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const link = invitationLinkSchema.safeParse(text);
 
-  async function submit(): Promise<void> {
+  async function submitLink(): Promise<void> {
     setHasSubmitted(true);
-    if (link.success && hasAccount) await accept(link.data);
+    if (link.success && hasAccount) await acceptUrl(link.data);
   }
 
   return (
@@ -35,7 +35,9 @@ export function AcceptInvitationScreen({ route }: RouteProps<'AcceptInvitation'>
       title="Accept invitation"
       titleMode="compact"
       backButton="close"
-      footer={!isJoining && <Button label="Join club" isDisabled={!hasAccount} onPress={submit} />}
+      footer={
+        !isJoining && <Button label="Join club" isDisabled={!hasAccount} onPress={submitLink} />
+      }
     >
       {isJoining ? (
         <Column>
@@ -61,7 +63,7 @@ export function AcceptInvitationScreen({ route }: RouteProps<'AcceptInvitation'>
             returnKeyType="join"
             value={text}
             onChangeText={setText}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitLink}
             error={hasSubmitted ? link.error?.issues[0]?.message : undefined}
             accessory={
               <IconButton

@@ -42,13 +42,13 @@ export function MeetingScreen({ route }: RouteProps<'Meeting'>): ReactElement {
   const showMenu = useMeetingMenu(clubId);
   const meeting = context.records.meeting.get(meetingId);
   if (!meeting) return <MissingItemScreen noun="meeting" />;
-  const isAhead = isUpcoming(meeting, now);
+  const isUpcomingMeeting = isUpcoming(meeting, now);
 
   return (
     <Screen
       title={formatWeekdayAndDay(meeting.startsAt, now, 'long')}
       overline={joinDetails(
-        isAhead ? describeMeetingTiming(meeting, now) : 'Past meeting',
+        isUpcomingMeeting ? describeMeetingTiming(meeting, now) : 'Past meeting',
         describeTimeRange(meeting),
       )}
       status={<SyncStatus />}
@@ -74,8 +74,8 @@ export function MeetingScreen({ route }: RouteProps<'Meeting'>): ReactElement {
         </>
       }
     >
-      {isAhead && <RsvpControl clubId={clubId} meetingId={meetingId} showsCounts />}
-      {isAhead && areRemindersDenied && (
+      {isUpcomingMeeting && <RsvpControl clubId={clubId} meetingId={meetingId} showsCounts />}
+      {isUpcomingMeeting && areRemindersDenied && (
         <Banner
           tone="warning"
           icon={BellOffIcon}
@@ -86,7 +86,7 @@ export function MeetingScreen({ route }: RouteProps<'Meeting'>): ReactElement {
           }}
         />
       )}
-      <MeetingDetails clubId={clubId} meeting={meeting} showsReminders={isAhead} />
+      <MeetingDetails clubId={clubId} meeting={meeting} showsReminders={isUpcomingMeeting} />
       {meeting.agenda.length > 0 && (
         <Section title="Agenda">
           <RowGroup>

@@ -19,7 +19,7 @@ export function MembersScreen({ route }: RouteProps<'Members'>): ReactElement {
   const club = useClubValue(clubId, selectClub);
   const members = useClubValue(clubId, selectMembers);
   const isOwner = useIsOwner(clubId);
-  const invite = useInvite(clubId);
+  const startInvitation = useInvite(clubId);
   const ownerHint =
     members.length > 1
       ? 'Swipe a row to remove a member.'
@@ -31,7 +31,7 @@ export function MembersScreen({ route }: RouteProps<'Members'>): ReactElement {
       overline={joinDetails(club?.name, formatCount(members.length, 'member'))}
       status={<SyncStatus />}
       onRefresh={sync}
-      footer={isOwner && <Button label="Invite" icon={UserPlusIcon} onPress={invite} />}
+      footer={isOwner && <Button label="Invite" icon={UserPlusIcon} onPress={startInvitation} />}
     >
       <RowGroup>
         {members.map((member) => (

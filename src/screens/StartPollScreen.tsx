@@ -53,7 +53,7 @@ export function StartPollScreen({ route, navigation }: RouteProps<'StartPoll'>):
     else showToast(`A poll has up to ${MAX_CANDIDATES} books`, { isError: true });
   }
 
-  async function submit(): Promise<void> {
+  async function submitPoll(): Promise<void> {
     if (!(await reportErrors(startPoll(clubId, pollId, selectedIds, closesAt)))) return;
     markSaved();
     navigation.replace('Poll', { clubId, pollId });
@@ -77,10 +77,10 @@ export function StartPollScreen({ route, navigation }: RouteProps<'StartPoll'>):
       )}
       footer={
         <>
-          <Text variant="caption" isCentered aria-live="polite">
+          <Text variant="caption" isCentered>
             {selectedIds.length} selected · {CANDIDATE_COUNT_MESSAGE}
           </Text>
-          <Button label="Start poll" isDisabled={hasTooFew} onPress={submit} />
+          <Button label="Start poll" isDisabled={hasTooFew} onPress={submitPoll} />
         </>
       }
     >

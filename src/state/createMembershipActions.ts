@@ -54,7 +54,7 @@ async function downloadInvitedClub(session: Session, url: string): Promise<Invit
 }
 
 /** Tells the club that the user left, and gives up cloud access. Either one alone is sufficient. */
-async function giveUpMembership(session: Session, clubId: string): Promise<void> {
+async function revokeOwnMembership(session: Session, clubId: string): Promise<void> {
   const { cloud, replica } = session;
   const context = getCommandContext(session, clubId);
   const changes = leaveClub(context);
@@ -125,7 +125,7 @@ export function createMembershipActions(
         await syncZone(session, clubId).catch(() => {});
         const queuedCount = session.replica.getQueueLength(clubId);
         if (queuedCount > 0 && !options?.discardQueued) return { hasLeft: false, queuedCount };
-        await giveUpMembership(session, clubId);
+        await revokeOwnMembership(session, clubId);
         return { hasLeft: true, queuedCount };
       }),
 

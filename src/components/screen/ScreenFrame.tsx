@@ -56,6 +56,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isTitleScrolledAway, setIsTitleScrolledAway] = useState(false);
   const bottomInset = isInTab ? 0 : insets.bottom;
 
   const heading = titleMode === 'large' && (
@@ -96,7 +97,7 @@ export function ScreenFrame({
               />
             )}
           </Row>
-          {(titleMode === 'compact' || isScrolled) && (
+          {(titleMode === 'compact' || isTitleScrolledAway) && (
             <Text variant="itemTitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
@@ -111,8 +112,10 @@ export function ScreenFrame({
             styles.content,
             { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
           ],
-          onScrollOffset: (offset) =>
-            setIsScrolled(offset > (titleMode === 'compact' ? 0 : TITLE_SCROLL_OFFSET)),
+          onScrollOffset(offset) {
+            setIsScrolled(offset > 0);
+            setIsTitleScrolledAway(offset > TITLE_SCROLL_OFFSET);
+          },
         })}
       </Column>
       {footer ? (

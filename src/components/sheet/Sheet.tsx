@@ -1,5 +1,12 @@
-import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme/createStyles';
@@ -12,7 +19,6 @@ import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
 import type { SheetOption, SheetRequest } from './SheetContext';
 
 type Props = {
@@ -52,76 +58,91 @@ export function Sheet({ request, contentKey, onClose }: Props): ReactElement {
   const { title, message, content, options, buttons, cancelLabel = 'Cancel' } = request;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useAnnouncement(title);
+  const titleRef = useRef<View>(null);
+  useEffect(() => {
+    const timerId = setTimeout(() => {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, 'focus');
+    }, MOTION_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, [contentKey]);
 
   return (
     <Animated.View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
       style={styles.overlay}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
-      >
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={onClose}
-          style={[styles.backdrop, { minHeight: insets.top + spacing.xl }]}
-        />
-        <Animated.View entering={SlideInDown.duration(MOTION_DURATION_MS)} style={styles.panel}>
-          <Row align="flex-start" style={styles.header}>
-            <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={XIcon} label="Close" isPlain onPress={onClose} />
-          </Row>
-          <ScrollView
-            key={contentKey}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {message ? <Text color="textSecondary">{message}</Text> : null}
-            {content}
-            {options && (
-              <RowGroup>
-                {options.map(
-                  (option) =>
-                    option && (
-                      <OptionRow
-                        key={option.key ?? option.label}
-                        option={option}
-                        onClose={onClose}
-                      />
-                    ),
-                )}
-              </RowGroup>
-            )}
-            {buttons && (
-              <Column gap="sm">
-                {buttons.map((button) => (
-                  <Button
-                    key={button.label}
-                    {...button}
-                    onPress={async () => {
-                      if ((await button.onPress()) !== false) onClose();
-                    }}
-                  />
-                ))}
-                <Button label={cancelLabel} variant="text" onPress={onClose} />
-              </Column>
-            )}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      {/* The animated view must keep its frame: an animation ends at the position measured on mount. */}
+      <Animated.View entering={SlideInDown.duration(MOTION_DURATION_MS)} style={styles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.container}
+        >
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={onClose}
+            style={[styles.backdrop, { minHeight: insets.top + spacing.xl }]}
+          />
+          <View style={styles.panel}>
+            <Row align="flex-start" style={styles.header}>
+              <View ref={titleRef} accessible role="heading" style={styles.title}>
+                <Text variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+              </View>
+              <IconButton icon={XIcon} label="Close" isPlain onPress={onClose} />
+            </Row>
+            <ScrollView
+              key={contentKey}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
+            >
+              {message ? <Text color="textSecondary">{message}</Text> : null}
+              {content}
+              {options && (
+                <RowGroup>
+                  {options.map(
+                    (option) =>
+                      option && (
+                        <OptionRow
+                          key={option.key ?? option.label}
+                          option={option}
+                          onClose={onClose}
+                        />
+                      ),
+                  )}
+                </RowGroup>
+              )}
+              {buttons && (
+                <Column gap="sm">
+                  {buttons.map((button) => (
+                    <Button
+                      key={button.label}
+                      {...button}
+                      onPress={async () => {
+                        if ((await button.onPress()) !== false) onClose();
+                      }}
+                    />
+                  ))}
+                  <Button label={cancelLabel} variant="text" onPress={onClose} />
+                </Column>
+              )}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Animated.View>
   );
 }

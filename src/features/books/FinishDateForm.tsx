@@ -20,7 +20,7 @@ export function FinishDateForm({
   const finishedOn = useClubValue(clubId, (records) => records.reading.get(bookId)?.finishedOn);
   const [finishedAt, setFinishedAt] = useState(finishedOn ? parseCalendarDate(finishedOn) : 0);
 
-  async function save(): Promise<void> {
+  async function saveFinishDate(): Promise<void> {
     if (await reportErrors(setFinishDate(clubId, bookId, finishedAt))) sheet.close();
   }
 
@@ -33,7 +33,7 @@ export function FinishDateForm({
         value={finishedAt}
         onChange={setFinishedAt}
       />
-      <Button label="Save date" onPress={save} />
+      <Button label="Save date" onPress={saveFinishDate} />
     </Column>
   );
 }

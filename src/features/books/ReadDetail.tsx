@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/navigation/types';
 import { useActions, useAppState, useClubValue, useNow } from '@/state/RuntimeContext';
 import { selectPrivateZone } from '@/state/selectors';
 import { NoteCard } from '../notes/NoteCard';
+import { PastPromptList } from '../notes/PastPromptList';
 import { PromptCard } from '../notes/PromptCard';
 import { reportErrors } from '../shared/reportErrors';
 import { BookHeader, getBookFrame } from './BookHeader';
@@ -36,6 +37,7 @@ export function ReadDetail({ clubId, book }: { clubId: string; book: Book }): Re
     useClubValue(clubId, (records) => records.promptOrder.get(bookId)?.promptIds),
   );
   const showsNotes = tab === 'notes';
+  const editsPrompts = !showsNotes && !finishedOn;
   const canFinish = controls.isOwner && !finishedOn;
 
   function reorderPrompts(reordered: Prompt[]): void {
@@ -59,6 +61,7 @@ export function ReadDetail({ clubId, book }: { clubId: string; book: Book }): Re
   }
 
   function renderBelowItems(): ReactElement | ReactElement[] | null {
+    if (!showsNotes && finishedOn) return <PastPromptList prompts={prompts} />;
     if (!showsNotes) {
       return prompts.length > 0 ? null : (
         <EmptyState
@@ -84,7 +87,7 @@ export function ReadDetail({ clubId, book }: { clubId: string; book: Book }): Re
   return (
     <DragListScreen
       {...getBookFrame(book, controls)}
-      items={showsNotes ? [] : prompts}
+      items={editsPrompts ? prompts : []}
       onReorder={reorderPrompts}
       renderItem={({ item, drag, isActive }) => (
         <PromptCard
@@ -100,12 +103,12 @@ export function ReadDetail({ clubId, book }: { clubId: string; book: Book }): Re
       footer={
         <Row wrap>
           <Button
-            label={showsNotes ? 'Add a note' : 'Add a prompt'}
+            label={editsPrompts ? 'Add a prompt' : 'Add a note'}
             variant={canFinish ? 'secondary' : 'primary'}
 
             fill
             onPress={() =>
-              navigation.navigate(showsNotes ? 'NoteForm' : 'PromptForm', { clubId, bookId })
+              navigation.navigate(editsPrompts ? 'PromptForm' : 'NoteForm', { clubId, bookId })
             }
           />
           {canFinish && <Button label="Finished" icon={CheckIcon} fill onPress={finishBook} />}

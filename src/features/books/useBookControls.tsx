@@ -36,7 +36,7 @@ export type BookControls = {
   showMenu(): void;
   pickDirectly(): unknown;
   startPoll(): void;
-  restore(): Promise<boolean>;
+  restoreBook(): Promise<boolean>;
 };
 
 /** What the user can do with a book, by its status and their role. */
@@ -48,7 +48,7 @@ export function useBookControls(clubId: string, book: Book): BookControls {
   const openStartPoll = useStartPoll(clubId);
   const isOwner = useIsOwner(clubId);
   const status = useClubValue(clubId, (records) => getBookStatus(records, book.id));
-  const canEdit = useClubValue(clubId, (records, userId) =>
+  const isManaged = useClubValue(clubId, (records, userId) =>
     canManage({ records, userId }, book.proposerId),
   );
   const isLatestReading = useClubValue(
@@ -58,11 +58,12 @@ export function useBookControls(clubId: string, book: Book): BookControls {
   const isInPoll = useAppState((state) =>
     isInUndecidedPoll(selectZone(state, clubId), book.id, state.now),
   );
+  const canEdit = status === 'finished' ? isOwner : isManaged;
   const isRead = isReadStatus(status);
   const disabledReason = isInPoll ? BOOK_IN_POLL_MESSAGE : undefined;
 
   const startPoll = (): void => openStartPoll(book.id);
-  const restore = (): Promise<boolean> =>
+  const restoreBook = (): Promise<boolean> =>
     reportErrors(actions.restoreBook(clubId, book.id), 'Back in proposals');
   const pickDirectly = (): unknown =>
     chooseBook(
@@ -98,7 +99,7 @@ export function useBookControls(clubId: string, book: Book): BookControls {
         onPress: () => reportErrors(actions.withdrawBook(clubId, book.id), 'Moved to Withdrawn'),
       },
     ],
-    withdrawn: [{ label: 'Restore', icon: ArchiveRestoreIcon, onPress: restore }],
+    withdrawn: [{ label: 'Restore', icon: ArchiveRestoreIcon, onPress: restoreBook }],
     current: [
       isOwner && {
         label: 'Return to proposals',
@@ -146,5 +147,5 @@ export function useBookControls(clubId: string, book: Book): BookControls {
     });
   }
 
-  return { status, isInPoll, isOwner, canEdit, showMenu, pickDirectly, startPoll, restore };
+  return { status, isInPoll, isOwner, canEdit, showMenu, pickDirectly, startPoll, restoreBook };
 }

@@ -16,7 +16,7 @@ export function useChooseBook(clubId: string): (book: Book, confirmation?: strin
   const currentBook = useClubValue(clubId, selectCurrentBook);
 
   return (book, confirmation) => {
-    async function choose(finishCurrent: boolean): Promise<boolean> {
+    async function setCurrentRead(finishCurrent: boolean): Promise<boolean> {
       const isChosen = await reportErrors(chooseBook(clubId, book.id, { finishCurrent }));
       if (isChosen) navigation.popTo('ClubHome', { clubId, screen: 'Now', params: { clubId } });
       return isChosen;
@@ -27,16 +27,20 @@ export function useChooseBook(clubId: string): (book: Book, confirmation?: strin
         title: `Read ${book.title} now?`,
         message: `The club is reading ${truncateText(currentBook.title, SENTENCE_TITLE_LENGTH)}. Is that one finished, or does it go back to proposals?`,
         buttons: [
-          { label: 'Mark it finished', onPress: () => choose(true) },
-          { label: 'Return it to proposals', variant: 'secondary', onPress: () => choose(false) },
+          { label: 'Mark it finished', onPress: () => setCurrentRead(true) },
+          {
+            label: 'Return it to proposals',
+            variant: 'secondary',
+            onPress: () => setCurrentRead(false),
+          },
         ],
       });
     }
-    if (!confirmation) return choose(false);
+    if (!confirmation) return setCurrentRead(false);
     return sheet.show({
       title: `Read ${book.title} now?`,
       message: confirmation,
-      buttons: [{ label: 'Make current read', onPress: () => choose(false) }],
+      buttons: [{ label: 'Make current read', onPress: () => setCurrentRead(false) }],
     });
   };
 }

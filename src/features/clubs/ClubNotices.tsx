@@ -13,7 +13,7 @@ function InvitationBanner({ clubId }: { clubId: string }): ReactElement {
   const { joinClub } = useActions();
   const name = useClubValue(clubId, (records) => selectClub(records)?.name);
 
-  async function join(): Promise<void> {
+  async function joinInvitedClub(): Promise<void> {
     if (await reportErrors(joinClub(clubId))) navigation.navigate('ClubHome', { clubId });
   }
 
@@ -22,7 +22,7 @@ function InvitationBanner({ clubId }: { clubId: string }): ReactElement {
       tone="accent"
       icon={MailOpenIcon}
       message={`You're invited to ${name}.`}
-      action={{ label: 'Join club', onPress: join }}
+      action={{ label: 'Join club', onPress: joinInvitedClub }}
     />
   );
 }

@@ -3,14 +3,13 @@ import { CalendarPlusIcon, ChevronRightIcon, UserPlusIcon } from '@/components/i
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useAppNavigation } from '@/navigation/types';
-import { useInvite } from '../members/useInvite';
 
 type Props = { clubId: string; needsMembers: boolean; needsMeeting: boolean };
 
 /** What a club that has just started, or has nothing planned, can do next. */
 export function SuggestedSteps({ clubId, needsMembers, needsMeeting }: Props): ReactElement | null {
   const navigation = useAppNavigation();
-  const invite = useInvite(clubId);
+
   if (!needsMembers && !needsMeeting) return null;
   const rowProps = { titleVariant: 'itemTitle', trailingIcon: ChevronRightIcon } as const;
   return (
@@ -21,7 +20,7 @@ export function SuggestedSteps({ clubId, needsMembers, needsMeeting }: Props): R
           icon={UserPlusIcon}
           title="Invite members"
           subtitle="It's just you so far"
-          onPress={invite}
+          onPress={() => navigation.navigate('Members', { clubId })}
         />
       )}
       {needsMeeting && (

@@ -13,7 +13,7 @@ const FAILURE_MESSAGES = {
 type Acceptance = {
   isJoining: boolean;
   failure: string | null;
-  accept: (url: string) => Promise<void>;
+  acceptUrl: (url: string) => Promise<void>;
 };
 
 /** Accepts invitations and opens the club. `receivedUrl` is accepted as soon as there is an account. */
@@ -21,7 +21,7 @@ export function useInvitationAcceptance(receivedUrl: string | undefined): Accept
   const navigation = useAppNavigation();
   const { acceptInvitation } = useActions();
   const hasAccount = useAppState((state) => state.accountStatus === 'ready');
-  const [status, setStatus] = useState<Omit<Acceptance, 'accept'>>({
+  const [status, setStatus] = useState<Omit<Acceptance, 'acceptUrl'>>({
     isJoining: hasAccount && Boolean(receivedUrl),
     failure: null,
   });
@@ -49,7 +49,7 @@ export function useInvitationAcceptance(receivedUrl: string | undefined): Accept
 
   return {
     ...status,
-    accept(url) {
+    acceptUrl(url) {
       setStatus({ isJoining: true, failure: null });
       return requestAcceptance(url);
     },

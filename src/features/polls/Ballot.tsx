@@ -66,7 +66,7 @@ export function Ballot({ clubId, poll, draft, onDraftChange }: Props): ReactElem
     onDraftChange(bookIds.join() === savedIds.join() ? null : bookIds);
   }
 
-  async function submit(): Promise<void> {
+  async function submitRanking(): Promise<void> {
     if (await reportErrors(submitBallot(clubId, poll.id, rankedIds))) onDraftChange(null);
   }
 
@@ -95,7 +95,7 @@ export function Ballot({ clubId, poll, draft, onDraftChange }: Props): ReactElem
       <Button
         label={savedIds.length > 0 ? 'Update ballot' : 'Submit ballot'}
         isDisabled={ranking.length === 0}
-        onPress={submit}
+        onPress={submitRanking}
       />
     </>
   );

@@ -36,14 +36,14 @@ export function ClosingTimeForm({ clubId, poll }: { clubId: string; poll: Poll }
   const { setPollClosingTime } = useActions();
   const [closesAt, setClosesAt] = useState(poll.closesAt);
 
-  async function save(): Promise<void> {
+  async function saveClosingTime(): Promise<void> {
     if (await reportErrors(setPollClosingTime(clubId, poll.id, closesAt))) sheet.close();
   }
 
   return (
     <Column gap="lg">
       <ClosingTimeField value={closesAt} onChange={setClosesAt} />
-      <Button label="Save closing time" onPress={save} />
+      <Button label="Save closing time" onPress={saveClosingTime} />
     </Column>
   );
 }

@@ -10,7 +10,7 @@ export function BookSearchField({
   query,
   search,
   changeQuery,
-  retry,
+  retrySearch,
 }: BookFormSearch): ReactElement {
   return (
     <>
@@ -29,7 +29,7 @@ export function BookSearchField({
           tone="warning"
           icon={CloudOffIcon}
           message="Couldn't reach book search"
-          action={{ label: 'Try again', onPress: retry }}
+          action={{ label: 'Try again', onPress: retrySearch }}
         />
       )}
     </>

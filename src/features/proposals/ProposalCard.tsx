@@ -25,10 +25,8 @@ export const ProposalCard = memo(function ProposalCard({
   book: Book;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { status, isInPoll, isOwner, canEdit, showMenu, pickDirectly, restore } = useBookControls(
-    clubId,
-    book,
-  );
+  const { status, isInPoll, isOwner, canEdit, showMenu, pickDirectly, restoreBook } =
+    useBookControls(clubId, book);
   const details = describeBook(book);
 
   return (
@@ -76,7 +74,7 @@ export const ProposalCard = memo(function ProposalCard({
             accessibilityLabel={`Restore ${book.title}`}
             variant="text"
             isCompact
-            onPress={restore}
+            onPress={restoreBook}
           />
         )}
       </Row>

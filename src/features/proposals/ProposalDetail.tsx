@@ -33,7 +33,7 @@ export function ProposalDetail({ clubId, book }: { clubId: string; book: Book })
 
   const footer = isWithdrawn
     ? canEdit && (
-        <Button label="Restore proposal" icon={ArchiveRestoreIcon} onPress={controls.restore} />
+        <Button label="Restore proposal" icon={ArchiveRestoreIcon} onPress={controls.restoreBook} />
       )
     : isOwner && (
         <Row wrap>

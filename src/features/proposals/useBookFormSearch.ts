@@ -15,7 +15,7 @@ export type BookFormSearch = {
   query: string;
   search: ReturnType<typeof useBookSearch>;
   changeQuery(query: string): void;
-  retry(): void;
+  retrySearch(): void;
   selectResult(result: BookLookupResult): void;
   enterManually(): void;
 };
@@ -45,9 +45,9 @@ export function useBookFormSearch(
       setQuery(text);
       setShowsResults(text !== '' || form.getValues('title') === '');
     },
-    retry() {
+    retrySearch() {
       setShowsResults(true);
-      search.retry();
+      search.retrySearch();
     },
     selectResult(result) {
       const values = toBookInput(result);

@@ -11,7 +11,7 @@ export type BookSearch =
   { status: 'idle' | 'loading' | 'failed' } | { status: 'done'; results: BookLookupResult[] };
 
 /** Searches the catalog for `text`. A response is shown only for the text that requested it. */
-export function useBookSearch(text: string): BookSearch & { retry: () => void } {
+export function useBookSearch(text: string): BookSearch & { retrySearch: () => void } {
   const { bookLookup, clock } = useServices();
   const query = normalizeIsbn(text) ?? text.trim().replace(/\s+/g, ' ').slice(0, MAX_QUERY_LENGTH);
   const [attempt, setAttempt] = useState(0);
@@ -20,26 +20,27 @@ export function useBookSearch(text: string): BookSearch & { retry: () => void } 
   useEffect(() => {
     if (!bookLookup || query === '') return;
     const controller = new AbortController();
-    function settle(search: BookSearch | null): void {
+    function settleSearch(search: BookSearch | null): void {
       if (controller.signal.aborted) return;
       controller.abort();
       cancelTimer();
       setResponse(search);
     }
     let cancelTimer = clock.startTimer(() => {
-      cancelTimer = clock.startTimer(() => settle({ status: 'failed' }), SEARCH_TIMEOUT_MS);
+      cancelTimer = clock.startTimer(() => settleSearch({ status: 'failed' }), SEARCH_TIMEOUT_MS);
       bookLookup.search(query, controller.signal).then(
-        (results) => settle({ status: 'done', results: results.slice(0, MAX_LOOKUP_RESULTS) }),
-        () => settle({ status: 'failed' }),
+        (results) =>
+          settleSearch({ status: 'done', results: results.slice(0, MAX_LOOKUP_RESULTS) }),
+        () => settleSearch({ status: 'failed' }),
       );
     }, SEARCH_DEBOUNCE_MS);
     return () => {
-      settle(null);
+      settleSearch(null);
       setResponse(null);
     };
   }, [bookLookup, clock, query, attempt]);
 
   const search =
     query === '' ? { status: 'idle' as const } : (response ?? { status: 'loading' as const });
-  return { ...search, retry: () => setAttempt(attempt + 1) };
+  return { ...search, retrySearch: () => setAttempt(attempt + 1) };
 }

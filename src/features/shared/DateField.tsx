@@ -13,7 +13,7 @@ type Props = FieldProps & {
   value: number | null;
   onChange: (value: number) => void;
   range?: 'past' | 'future';
-  /** Makes the field clearable. Opening an empty field sets it to `initialValue`. */
+  /** Makes the field clearable. The picker of an empty field starts at `initialValue`. */
   empty?: { label: string; initialValue: number; onClear: () => void };
 };
 
@@ -37,7 +37,6 @@ export function DateField({
 
   function togglePicker(): void {
     Keyboard.dismiss();
-    if (value === null && empty) onChange(empty.initialValue);
     setIsExpanded(!isExpanded);
   }
 
@@ -56,11 +55,11 @@ export function DateField({
       onPress={togglePicker}
       onClear={empty && value !== null ? clearValue : undefined}
     >
-      {isExpanded && value !== null && (
+      {isExpanded && (
         <Picker
           accessibilityLabel={`${fieldProps.label} picker`}
           mode={mode}
-          value={new Date(value)}
+          value={new Date(value ?? empty?.initialValue ?? now)}
           minimumDate={range === 'future' ? new Date(now) : undefined}
           maximumDate={range === 'past' ? new Date(now) : undefined}
           accentColor={colors.accent}

@@ -59,7 +59,7 @@ export function FormScreen<Values extends FieldValues>({
   const navigation = useNavigation();
   const markSaved = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
-  async function save(values: Values): Promise<void> {
+  async function saveValues(values: Values): Promise<void> {
     if (!(await reportErrors(onSubmit(values)))) return;
     markSaved();
     if (onSaved) onSaved();
@@ -77,7 +77,7 @@ export function FormScreen<Values extends FieldValues>({
             <Button
               label={submitLabel}
               {...(submitIcon && { icon: submitIcon })}
-              onPress={() => form.handleSubmit(save)()}
+              onPress={() => form.handleSubmit(saveValues)()}
             />
           )
         }

@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { Button, type ButtonProps } from '@/components/Button';
 import { useSheet } from '@/components/sheet/SheetContext';
 import { Column } from '@/components/Stack';
 import { TextField, type TextFieldProps } from '@/components/TextField';
+import { MOTION_DURATION_MS } from '@/theme/dimensions';
 import { reportErrors } from './reportErrors';
 
 type Props = Omit<TextFieldProps, 'value'> & {
@@ -27,7 +29,14 @@ export function SingleFieldForm({
   const [isSubmitting, setIsSubmitting] = useState(false);
   const error = schema.safeParse(value).error?.issues[0]?.message;
 
-  async function submit(): Promise<void> {
+  // The sheet avoids only a keyboard that opens after it has appeared.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    const timerId = setTimeout(() => inputRef.current?.focus(), MOTION_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, []);
+
+  async function submitValue(): Promise<void> {
     setHasSubmitted(true);
     if (error || isSubmitting) return;
     setIsSubmitting(true);
@@ -38,15 +47,15 @@ export function SingleFieldForm({
   return (
     <Column gap="lg">
       <TextField
-        autoFocus
+        ref={inputRef}
         returnKeyType="done"
         {...fieldProps}
         value={value}
         onChangeText={setValue}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitValue}
         error={hasSubmitted ? error : undefined}
       />
-      <Button {...button} onPress={submit} />
+      <Button {...button} onPress={submitValue} />
     </Column>
   );
 }

@@ -23,7 +23,7 @@ export function SyncStatus(): ReactElement | null {
   const message = useAppState(describeSyncStatus);
   if (!message) return null;
   return (
-    <Row aria-live="polite">
+    <Row>
       <Icon icon={CloudOffIcon} size={15} color="textSecondary" />
       <Text variant="caption">{message}</Text>
     </Row>

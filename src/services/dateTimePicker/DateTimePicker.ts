@@ -7,6 +7,7 @@ export type DateTimePickerProps = {
   minimumDate?: Date | undefined;
   maximumDate?: Date | undefined;
   accentColor: string;
+  /** An inline picker also calls it on mount, because it has no confirm button. */
   onChange: (value: Date) => void;
   /** Called by a picker that is a dialog when it closes. An inline picker never calls it. */
   onClose: () => void;

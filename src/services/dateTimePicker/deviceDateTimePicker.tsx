@@ -8,6 +8,8 @@ import { openDateTimeDialogs } from './openDateTimeDialogs';
 
 function InlinePicker(props: DateTimePickerProps): ReactElement {
   const { minimumDate, maximumDate } = props;
+  const reportValue = useEffectEvent(() => props.onChange(props.value));
+  useEffect(() => void reportValue(), []);
   return (
     <NativeDateTimePicker
       accessibilityLabel={props.accessibilityLabel}

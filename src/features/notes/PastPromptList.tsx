@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { MessageCircleQuestionMarkIcon } from '@/components/icons';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { Text } from '@/components/Text';
+import type { Prompt } from '@/domain/notes/selectNotes';
+
+/** The prompts of a finished book, which are read-only. */
+export function PastPromptList({ prompts }: { prompts: Prompt[] }): ReactElement {
+  if (prompts.length === 0) {
+    return (
+      <EmptyState
+        icon={MessageCircleQuestionMarkIcon}
+        title="No prompts"
+        message="The club finished this book without any. You can still add a note."
+      />
+    );
+  }
+  return (
+    <RowGroup>
+      {prompts.map(({ id, text }, index) => (
+        <ListRow key={id} title={text} leading={<Text variant="figure">{index + 1}</Text>} />
+      ))}
+    </RowGroup>
+  );
+}
