@@ -27,7 +27,7 @@ export const DEFAULT_DEV_SETTINGS: DevSettings = {
 
 type NetworkFakes = {
   settings: StoreApi<DevSettings>;
-  services: Pick<Services, 'cloudSync' | 'bookLookup' | 'connectivity'>;
+  services: Pick<Services, 'bookLookup' | 'connectivity'> & { cloudSync: FakeCloudSync };
 };
 
 /** Creates the fakes that talk to the dev server at `serverUrl`, and the store that controls them. */

@@ -18,6 +18,7 @@ const { settings, services: networkFakes } = createNetworkFakes(
   { ...DEFAULT_DEV_SETTINGS, ...parameters },
   browserServices.shareSheet,
 );
+networkFakes.cloudSync.requiresInviteeEmail = parameters.invitation === 'email';
 settings.subscribe((state) => history.replaceState(null, '', `?${new URLSearchParams(state)}`));
 
 const runtime = createRuntime({

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { PreviewApp } from '../support/PreviewApp';
-import { screenTours } from '../support/screenTours';
+import { screenScenarios } from '../support/screenScenarios';
 
 const MIN_TARGET_SIZE = 44;
 const TRANSITION_WAIT_MS = 300;
@@ -35,11 +35,13 @@ function listSmallTargets(page: Page) {
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme, contextOptions: { reducedMotion: 'reduce' } });
-    for (const [tourName, runTour] of Object.entries(screenTours)) {
-      test(`${tourName} has no serious violation, small target or page error`, async ({ page }) => {
+    for (const [scenarioName, runScenario] of Object.entries(screenScenarios)) {
+      test(`${scenarioName} has no serious violation, small target or page error`, async ({
+        page,
+      }) => {
         test.slow();
         const app = new PreviewApp(page);
-        await runTour(app, async (stateName) => {
+        await runScenario(app, async (stateName) => {
           await page.waitForTimeout(TRANSITION_WAIT_MS);
           expect.soft(await listSeriousViolations(page), stateName).toEqual([]);
           expect.soft(await listSmallTargets(page), stateName).toEqual([]);

@@ -132,6 +132,14 @@ describe('history', () => {
     expect(screen.getByText('Finished Jan 9')).toBeOnTheScreen();
   });
 
+  it('offers notes but no new prompts on a finished book', async () => {
+    await renderCurrentRead();
+    await press('Finished');
+    await choose('Prompts 0');
+    expect(getButton('Add a note')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add a prompt' })).toBeNull();
+  });
+
   it('opens a past meeting read-only', async () => {
     const club = await TestClub.create();
     await club.scheduleMeeting({ startsAt: START_TIME - DAY });

@@ -58,6 +58,12 @@ describe('starting a poll', () => {
     expect(club.owner.getRecords(club.id).poll.size).toBe(0);
   });
 
+  it('sets no closing time when the picker closes without a choice', async () => {
+    await renderStartPoll(2);
+    await press('Start ranked poll', /^Closing time:/);
+    expect(getButton('Closing time: When you close it')).toBeOnTheScreen();
+  });
+
   it('is blocked with a message while a poll is already open', async () => {
     const { club } = await createOpenPoll();
     await renderClubHome(club, club.owner, 'Proposals');

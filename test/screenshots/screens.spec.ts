@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { PreviewApp } from '../support/PreviewApp';
-import { screenTours } from '../support/screenTours';
+import { screenScenarios } from '../support/screenScenarios';
 
 const DEVICES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -13,14 +13,14 @@ for (const { viewport, insets } of DEVICES) {
     const variant = `${viewport.width}-${colorScheme}`;
     test.describe(variant, () => {
       test.use({ viewport, colorScheme });
-      for (const [tourName, runTour] of Object.entries(screenTours)) {
-        test(`captures ${tourName}`, async ({ page }) => {
+      for (const [scenarioName, runScenario] of Object.entries(screenScenarios)) {
+        test(`captures ${scenarioName}`, async ({ page }) => {
           const session = await page.context().newCDPSession(page);
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-          await runTour(new PreviewApp(page), async (stateName) => {
+          await runScenario(new PreviewApp(page), async (stateName) => {
             await page.waitForTimeout(TRANSITION_WAIT_MS);
             await page.screenshot({
-              path: `build/screenshots/${variant}/${tourName}-${stateName}.png`,
+              path: `build/screenshots/${variant}/${scenarioName}-${stateName}.png`,
             });
           });
         });

@@ -1,0 +1,87 @@
+import { expect } from '@playwright/test';
+import type { Scenario } from './Scenario';
+
+export const choosingScenarios: Record<string, Scenario> = {
+  async proposals(app, inspect) {
+    await app.openClub('maya');
+    await app.openTab('Proposals');
+    await inspect('list');
+    await app.tap('Options for Kindred');
+    await inspect('menu');
+    await app.tap('Start ranked poll');
+    await inspect('poll-already-open');
+    await app.tap('Cancel', 'Pick directly: Kindred');
+    await inspect('pick-sheet');
+    await app.tap('Cancel', /^Dune/);
+    await inspect('detail');
+    await app.tap('Back', /^Withdrawn/);
+    await app.getControl('Restore Moby-Dick').scrollIntoViewIfNeeded();
+    await inspect('withdrawn');
+    await app.tap('Propose a book');
+    await inspect('search-idle');
+    await app.fill('Search for a book', 'zzz');
+    await expect(app.getHeading('No books found')).toBeVisible();
+    await inspect('search-no-results');
+    await app.fill('Search for a book', 'dune');
+    await expect(app.getControl(/^Dune Messiah/)).toBeVisible();
+    await inspect('search-results');
+    await app.tap(/^Dune Frank/);
+    await inspect('form-filled');
+    await app.tap('Change cover');
+    await inspect('cover-sheet');
+    await app.tap('Remove cover');
+    await app.fill('ISBN', '978-0-441-01359-4');
+    await app.tap('Add proposal');
+    await inspect('form-error');
+    await app.setDevOption('lookup', 'slow');
+    await app.fill('Search for a book', 'circe');
+    await inspect('search-loading');
+    await app.setDevOption('lookup', 'refuse');
+    await app.fill('Search for a book', 'beloved');
+    await expect(app.getText("Couldn't reach book search")).toBeVisible();
+    await inspect('search-failed');
+    await app.tap('Cancel', 'Discard');
+    await app.setDevOption('mode', 'offline');
+    await app.tap('Propose a book');
+    await inspect('search-offline');
+  },
+
+  async poll(app, inspect) {
+    await app.openClub('maya');
+    await app.tap('Rank the books');
+    await inspect('ballot-unranked');
+    await app.tap('Rank Dune', 'Rank Kindred', 'Rank The Remains of the Day');
+    await inspect('ballot-ranked');
+    await app.tap(/members voted/);
+    await inspect('non-voters-sheet');
+    await app.tap('Close');
+    await app.tap('Choice 2: Kindred');
+    await inspect('pitch-sheet');
+    await app.tap('Move up', 'Submit ballot');
+    await expect(app.getText('Your ballot is in')).toBeVisible();
+    await inspect('ballot-submitted');
+    await app.tap('Poll options');
+    await inspect('menu');
+    await app.tap('Change closing time', /^Closing time:/);
+    await inspect('closing-time');
+    await app.tap('Close');
+    await app.setDevOption('mode', 'offline');
+    await app.tap('Rank Station Eleven', 'Update ballot');
+    await inspect('ballot-queued');
+    await app.tap('Close poll', 'Close and count');
+    await inspect('closed-offline');
+    await app.setDevOption('mode', 'succeed');
+    await expect(app.getControl('Make current read')).toBeVisible();
+    await inspect('results');
+    await app.getText(/The line marks/).scrollIntoViewIfNeeded();
+    await inspect('rounds');
+    await app.tap('Cancel poll', 'Cancel the poll');
+    await inspect('cancelled');
+    await app.tap('See proposals', 'Start ranked poll');
+    await app.getControl(/^Kindred/, 'checkbox').click();
+    await inspect('start');
+    await app.tap('Select all', 'Start poll', 'Poll options', 'Close poll', 'Close and count');
+    await expect(app.getHeading('No winner')).toBeVisible();
+    await inspect('no-winner');
+  },
+};
