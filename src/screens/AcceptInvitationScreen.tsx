@@ -12,7 +12,7 @@ import { TextField } from '@/components/TextField';
 import { invitationLinkSchema } from '@/domain/clubs/clubInput';
 import { NoAccountBanner } from '@/features/clubs/NoAccountBanner';
 import { useInvitationAcceptance } from '@/features/members/useInvitationAcceptance';
-import { reportErrors } from '@/features/shared/reportErrors';
+import { reportErrors } from '@/features/common/reportErrors';
 import type { RouteProps } from '@/navigation/types';
 import { useAppState, useServices } from '@/state/RuntimeContext';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { findBook, getBookStatus, isReadStatus } from '@/domain/books/selectBooks';
 import { ReadDetail } from '@/features/books/ReadDetail';
 import { ProposalDetail } from '@/features/proposals/ProposalDetail';
-import { MissingItemScreen } from '@/features/shared/MissingItemScreen';
+import { MissingItemScreen } from '@/features/common/MissingItemScreen';
 import type { RouteProps } from '@/navigation/types';
 import { useClubValue } from '@/state/RuntimeContext';
 

@@ -10,7 +10,7 @@ import { formatCount } from '@/domain/formatText';
 import { ClubCard } from '@/features/clubs/ClubCard';
 import { ClubNotices } from '@/features/clubs/ClubNotices';
 import { NoAccountBanner } from '@/features/clubs/NoAccountBanner';
-import { SyncStatus } from '@/features/shared/SyncStatus';
+import { SyncStatus } from '@/features/common/SyncStatus';
 import type { RouteProps } from '@/navigation/types';
 import { useActions, useAppState } from '@/state/RuntimeContext';
 import { selectClubIds } from '@/state/selectors';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { clubInputSchema } from '@/domain/clubs/clubInput';
 import { selectClub } from '@/domain/clubs/selectClub';
 import { ClubFields } from '@/features/clubs/ClubFields';
-import { FormScreen, useSchemaForm } from '@/features/shared/FormScreen';
+import { FormScreen, useSchemaForm } from '@/features/common/FormScreen';
 import type { RouteProps } from '@/navigation/types';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
 

@@ -9,9 +9,9 @@ import {
 } from '@/domain/meetings/meetingInput';
 import { AgendaField } from '@/features/meetings/AgendaField';
 import { BookField, HostField, RemindersField } from '@/features/meetings/MeetingChoiceFields';
-import { DateField } from '@/features/shared/DateField';
-import { DeletedWhileEditingBanner } from '@/features/shared/DeletedWhileEditingBanner';
-import { FormScreen, useSchemaForm } from '@/features/shared/FormScreen';
+import { DateField } from '@/features/common/DateField';
+import { DeletedWhileEditingBanner } from '@/features/common/DeletedWhileEditingBanner';
+import { FormScreen, useSchemaForm } from '@/features/common/FormScreen';
 import type { RouteProps } from '@/navigation/types';
 import { createId } from '@/state/createId';
 import { useActions, useClubContext, useNow } from '@/state/RuntimeContext';

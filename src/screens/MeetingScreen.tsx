@@ -20,9 +20,9 @@ import { MeetingDetails } from '@/features/meetings/MeetingDetails';
 import { RsvpControl } from '@/features/meetings/RsvpControl';
 import { RsvpList } from '@/features/meetings/RsvpList';
 import { useMeetingMenu } from '@/features/meetings/useMeetingMenu';
-import { MissingItemScreen } from '@/features/shared/MissingItemScreen';
-import { reportErrors } from '@/features/shared/reportErrors';
-import { SyncStatus } from '@/features/shared/SyncStatus';
+import { MissingItemScreen } from '@/features/common/MissingItemScreen';
+import { reportErrors } from '@/features/common/reportErrors';
+import { SyncStatus } from '@/features/common/SyncStatus';
 import type { RouteProps } from '@/navigation/types';
 import {
   useActions,

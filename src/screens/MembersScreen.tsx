@@ -9,7 +9,7 @@ import { formatCount, joinDetails } from '@/domain/formatText';
 import { useIsOwner } from '@/features/clubs/useIsOwner';
 import { MemberRow } from '@/features/members/MemberRow';
 import { useInvite } from '@/features/members/useInvite';
-import { SyncStatus } from '@/features/shared/SyncStatus';
+import { SyncStatus } from '@/features/common/SyncStatus';
 import type { RouteProps } from '@/navigation/types';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
 

@@ -3,7 +3,7 @@ import { Banner } from '@/components/Banner';
 import { LockIcon } from '@/components/icons';
 import { clubInputSchema } from '@/domain/clubs/clubInput';
 import { ClubFields } from '@/features/clubs/ClubFields';
-import { FormScreen, useSchemaForm } from '@/features/shared/FormScreen';
+import { FormScreen, useSchemaForm } from '@/features/common/FormScreen';
 import type { RouteProps } from '@/navigation/types';
 import { createClubId } from '@/state/createId';
 import { useActions } from '@/state/RuntimeContext';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Ballot } from '@/features/polls/Ballot';
 import { PollResults } from '@/features/polls/PollResults';
 import { useOpenPollId } from '@/features/polls/useStartPoll';
-import { MissingItemScreen } from '@/features/shared/MissingItemScreen';
+import { MissingItemScreen } from '@/features/common/MissingItemScreen';
 import type { RouteProps } from '@/navigation/types';
 import { useClubValue } from '@/state/RuntimeContext';
 

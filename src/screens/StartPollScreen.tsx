@@ -16,8 +16,8 @@ import {
 import { CandidateRow } from '@/features/polls/CandidateRow';
 import { ClosingTimeField } from '@/features/polls/ClosingTimeField';
 import { LONG_LIST_LENGTH } from '@/features/proposals/ProposalFilters';
-import { reportErrors } from '@/features/shared/reportErrors';
-import { useDiscardGuard } from '@/features/shared/useDiscardGuard';
+import { reportErrors } from '@/features/common/reportErrors';
+import { useDiscardGuard } from '@/features/common/useDiscardGuard';
 import type { RouteProps } from '@/navigation/types';
 import { createId } from '@/state/createId';
 import { useActions, useClubValue } from '@/state/RuntimeContext';

@@ -4,8 +4,8 @@ import { useSheet } from '@/components/sheet/SheetContext';
 import { Column } from '@/components/Stack';
 import { parseCalendarDate } from '@/domain/formatDates';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
-import { DateField } from '../shared/DateField';
-import { reportErrors } from '../shared/reportErrors';
+import { DateField } from '../common/DateField';
+import { reportErrors } from '../common/reportErrors';
 
 /** The content of the sheet that corrects a finish date. */
 export function FinishDateForm({

@@ -13,7 +13,7 @@ import { useActions, useClubValue, useUserId } from '@/state/RuntimeContext';
 import { sizes, spacing } from '@/theme/dimensions';
 import { useIsNarrow } from '@/theme/useIsNarrow';
 import { Byline } from '../members/Byline';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 export function RatingCard({ clubId, bookId }: { clubId: string; bookId: string }): ReactElement {
   const sheet = useSheet();

@@ -15,7 +15,7 @@ import { selectPrivateZone } from '@/state/selectors';
 import { NoteCard } from '../notes/NoteCard';
 import { PastPromptList } from '../notes/PastPromptList';
 import { PromptCard } from '../notes/PromptCard';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 import { BookHeader, getBookFrame } from './BookHeader';
 import { RatingCard } from './RatingCard';
 import { useBookControls } from './useBookControls';

@@ -24,7 +24,7 @@ import { useActions, useAppState, useClubValue } from '@/state/RuntimeContext';
 import { selectZone } from '@/state/selectors';
 import { useIsOwner } from '../clubs/useIsOwner';
 import { useStartPoll } from '../polls/useStartPoll';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 import { FinishDateForm } from './FinishDateForm';
 import { useChooseBook } from './useChooseBook';
 

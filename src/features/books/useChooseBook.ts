@@ -3,7 +3,7 @@ import { selectCurrentBook, SENTENCE_TITLE_LENGTH, type Book } from '@/domain/bo
 import { truncateText } from '@/domain/formatText';
 import { useAppNavigation } from '@/navigation/types';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 /**
  * Returns the function that makes a book the current read and shows it on Now. It asks what becomes

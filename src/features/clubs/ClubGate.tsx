@@ -6,7 +6,7 @@ import { Screen } from '@/components/screen/Screen';
 import { getMembershipStatus } from '@/domain/clubs/selectClub';
 import { useAppNavigation } from '@/navigation/types';
 import { useActions, useAppState, useClubValue } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 /** Shows a club's screen only while the user is a member of that club. */
 export function ClubGate({

@@ -6,7 +6,7 @@ import { selectClub } from '@/domain/clubs/selectClub';
 import { useAppNavigation } from '@/navigation/types';
 import { useActions, useAppState, useClubValue } from '@/state/RuntimeContext';
 import { selectClubIds } from '@/state/selectors';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 function InvitationBanner({ clubId }: { clubId: string }): ReactElement {
   const navigation = useAppNavigation();

@@ -3,7 +3,7 @@ import { Banner } from '@/components/Banner';
 import { CloudOffIcon } from '@/components/icons';
 import { NO_ACCOUNT_MESSAGE } from '@/state/errorMessages';
 import { useActions, useServices } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 export function NoAccountBanner(): ReactElement {
   const { cloudSync } = useServices();

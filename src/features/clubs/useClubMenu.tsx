@@ -7,8 +7,8 @@ import { selectClub } from '@/domain/clubs/selectClub';
 import { formatCount } from '@/domain/formatText';
 import { useAppNavigation } from '@/navigation/types';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
-import { SingleFieldForm } from '../shared/SingleFieldForm';
+import { reportErrors } from '../common/reportErrors';
+import { SingleFieldForm } from '../common/SingleFieldForm';
 import { useIsOwner } from './useIsOwner';
 
 /** Returns the function that opens the header menu of Club home. */

@@ -5,7 +5,7 @@ import type { RefreshProps } from '@/components/screen/useRefreshControl';
 import { selectClub } from '@/domain/clubs/selectClub';
 import { joinDetails } from '@/domain/formatText';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
-import { SyncStatus } from '../shared/SyncStatus';
+import { SyncStatus } from '../common/SyncStatus';
 import { useClubMenu } from './useClubMenu';
 
 type Options = {

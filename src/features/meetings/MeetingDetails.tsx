@@ -18,7 +18,7 @@ import { parseMeetingLink } from '@/domain/meetings/parseMeetingLink';
 import type { Meeting } from '@/domain/meetings/selectMeetings';
 import { useAppNavigation } from '@/navigation/types';
 import { useClubValue, useServices } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 import { useHostLabel } from './useHostLabel';
 
 type Props = { clubId: string; meeting: Meeting; showsReminders: boolean };

@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { listMembersByAnswer, type RsvpAnswer } from '@/domain/meetings/selectMeetings';
 import type { ZoneRecords } from '@/domain/records/ZoneRecords';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 export const RSVP_OPTIONS: { value: RsvpAnswer; label: string }[] = [
   { value: 'going', label: 'Going' },

@@ -4,7 +4,7 @@ import { formatDateTime } from '@/domain/formatDates';
 import type { Meeting } from '@/domain/meetings/selectMeetings';
 import { useAppNavigation } from '@/navigation/types';
 import { useActions, useNow } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 /** Returns the function that opens the menu of the owner or the host. */
 export function useMeetingMenu(clubId: string): (meeting: Meeting) => void {

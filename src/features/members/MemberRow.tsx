@@ -15,7 +15,7 @@ import { joinDetails } from '@/domain/formatText';
 import { useActions, useClubValue, useUserId } from '@/state/RuntimeContext';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/dimensions';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 import { useDisplayNameSheet } from './useDisplayNameSheet';
 
 export function MemberRow({ clubId, member }: { clubId: string; member: Member }): ReactElement {

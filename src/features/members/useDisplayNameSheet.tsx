@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSheet } from '@/components/sheet/SheetContext';
 import { CLUB_LIMITS, displayNameSchema } from '@/domain/clubs/clubInput';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
-import { SingleFieldForm } from '../shared/SingleFieldForm';
+import { SingleFieldForm } from '../common/SingleFieldForm';
 
 function useOwnDisplayName(clubId: string): string | undefined {
   return useClubValue(clubId, (records, userId) => records.member.get(userId)?.displayName);

@@ -1,8 +1,8 @@
 import { useSheet } from '@/components/sheet/SheetContext';
 import { inviteeEmailSchema } from '@/domain/clubs/clubInput';
 import { useActions, useServices } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
-import { SingleFieldForm } from '../shared/SingleFieldForm';
+import { reportErrors } from '../common/reportErrors';
+import { SingleFieldForm } from '../common/SingleFieldForm';
 
 /** Returns the function that starts an invitation, asking for an address if the provider needs one. */
 export function useInvite(clubId: string): () => unknown {

@@ -3,7 +3,7 @@ import { useSheet, type SheetOption } from '@/components/sheet/SheetContext';
 import { truncateText } from '@/domain/formatText';
 import { canManage } from '@/domain/permissions';
 import { useClubValue } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 type Target = {
   noun: 'note' | 'prompt';

@@ -8,8 +8,8 @@ import { Column } from '@/components/Stack';
 import { getClosingTimeError } from '@/domain/polls/pollCommands';
 import type { Poll } from '@/domain/polls/selectPolls';
 import { useActions, useNow } from '@/state/RuntimeContext';
-import { DateField } from '../shared/DateField';
-import { reportErrors } from '../shared/reportErrors';
+import { DateField } from '../common/DateField';
+import { reportErrors } from '../common/reportErrors';
 
 type Props = { value: number | null; onChange: (value: number | null) => void };
 

@@ -31,7 +31,7 @@ import {
 import { selectIsOffline } from '@/state/selectors';
 import type { AppState } from '@/state/store';
 import { useChooseBook } from '../books/useChooseBook';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 import { CountedResult, OwnVoteBanner } from './CountedResult';
 import { usePollControls } from './usePollControls';
 

@@ -4,7 +4,7 @@ import { composeVoteReminder, describeTurnout } from '@/domain/polls/describePol
 import { getTurnout } from '@/domain/polls/selectBallots';
 import type { Poll } from '@/domain/polls/selectPolls';
 import { useActions, useClubContext, useNow, useServices } from '@/state/RuntimeContext';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 import { ClosingTimeForm } from './ClosingTimeField';
 
 type PollControls = {

@@ -12,7 +12,7 @@ import type { ImageSource } from '@/services/imagePicker/ImagePicker';
 import { createId } from '@/state/createId';
 import { useServices } from '@/state/RuntimeContext';
 import { useCoverPhoto } from '../books/ClubBookCover';
-import { reportErrors } from '../shared/reportErrors';
+import { reportErrors } from '../common/reportErrors';
 
 const PICKER_ERRORS = {
   cameraUnavailable: "The camera isn't available. Choose a photo from your library",
