@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { BellOffIcon, EllipsisIcon, ShareIcon } from '@/components/icons';
-import { ListRow } from '@/components/ListRow';
-import { RowGroup } from '@/components/RowGroup';
+import { NumberedList } from '@/components/NumberedList';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
 import { formatWeekdayAndDay } from '@/domain/formatDates';
 import { joinDetails } from '@/domain/formatText';
 import {
@@ -89,15 +87,7 @@ export function MeetingScreen({ route }: RouteProps<'Meeting'>): ReactElement {
       <MeetingDetails clubId={clubId} meeting={meeting} showsReminders={isUpcomingMeeting} />
       {meeting.agenda.length > 0 && (
         <Section title="Agenda">
-          <RowGroup>
-            {meeting.agenda.map((item, index) => (
-              <ListRow
-                key={index}
-                title={item}
-                leading={<Text variant="figure">{index + 1}</Text>}
-              />
-            ))}
-          </RowGroup>
+          <NumberedList items={meeting.agenda} />
         </Section>
       )}
       <RsvpList clubId={clubId} meetingId={meetingId} />

@@ -15,12 +15,12 @@ import {
 } from '@/domain/polls/pollCommands';
 import { CandidateRow } from '@/features/polls/CandidateRow';
 import { ClosingTimeField } from '@/features/polls/ClosingTimeField';
-import { LONG_LIST_LENGTH } from '@/features/proposals/ProposalFilters';
 import { reportErrors } from '@/features/common/reportErrors';
 import { useDiscardGuard } from '@/features/common/useDiscardGuard';
 import type { RouteProps } from '@/navigation/types';
 import { createId } from '@/state/createId';
 import { useActions, useClubValue } from '@/state/RuntimeContext';
+import { spacing } from '@/theme/dimensions';
 
 export function StartPollScreen({ route, navigation }: RouteProps<'StartPoll'>): ReactElement {
   const { clubId, bookId: preselectedId } = route.params;
@@ -45,6 +45,7 @@ export function StartPollScreen({ route, navigation }: RouteProps<'StartPoll'>):
   // A checked book that someone withdraws meanwhile drops out of the selection.
   const selectedIds = checkedIds.filter((id) => proposed.some((book) => book.id === id));
   const areAllSelected = selectedIds.length === proposed.length;
+  const canSelectAll = proposed.length <= MAX_CANDIDATES;
   const hasTooFew = selectedIds.length < MIN_CANDIDATES;
 
   function toggleBook(bookId: string): void {
@@ -85,11 +86,11 @@ export function StartPollScreen({ route, navigation }: RouteProps<'StartPoll'>):
       }
     >
       <ClosingTimeField value={closesAt} onChange={setClosesAt} />
-      <Row spread style={{ marginBottom: proposed.length <= MAX_CANDIDATES ? -12 : 0 }}>
+      <Row spread style={{ marginBottom: canSelectAll ? -spacing.md : 0 }}>
         <Text variant="overline" role="heading">
           Books in the poll
         </Text>
-        {proposed.length <= MAX_CANDIDATES && (
+        {canSelectAll && (
           <Button
             label={areAllSelected ? 'Select none' : 'Select all'}
             variant="text"
@@ -98,7 +99,7 @@ export function StartPollScreen({ route, navigation }: RouteProps<'StartPoll'>):
           />
         )}
       </Row>
-      {proposed.length > Math.max(LONG_LIST_LENGTH, MAX_CANDIDATES) && (
+      {!canSelectAll && (
         <SearchField
           label="Filter proposals"
           placeholder="Filter by title or author"

@@ -1,6 +1,7 @@
 import { assertRule } from '@/domain/UserFacingError';
 import type { Services } from '@/services/Services';
-import { coalesceCalls, createMutex } from '@/sync/concurrency';
+import { coalesceCalls, createMutex } from '@/services/concurrency';
+import { readValue } from '@/services/storage/readValue';
 import { NO_ACCOUNT_MESSAGE } from './errorMessages';
 import { openSession, type Session } from './Session';
 import { INITIAL_ACCOUNT_STATE, type AppStore } from './store';
@@ -61,7 +62,7 @@ export class SessionManager {
   }
 
   private async readLastUserId(): Promise<string | null> {
-    return (await this.services.storage.getMany([LAST_USER_ID_KEY]))[LAST_USER_ID_KEY] || null;
+    return (await readValue(this.services.storage, LAST_USER_ID_KEY)) || null;
   }
 
   private async closeSession(): Promise<void> {

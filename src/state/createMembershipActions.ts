@@ -1,5 +1,5 @@
 import { leaveClub, markAccessRevoked } from '@/domain/clubs/clubCommands';
-import { inviteeEmailSchema, isClubNameConfirmed } from '@/domain/clubs/clubInput';
+import { createClubNameConfirmationSchema, inviteeEmailSchema } from '@/domain/clubs/clubInput';
 import { getMembershipStatus, selectClub } from '@/domain/clubs/selectClub';
 import { assertOwner } from '@/domain/permissions';
 import { isClubZoneId } from '@/domain/records/zoneIds';
@@ -133,10 +133,8 @@ export function createMembershipActions(
       runExclusive(async (session) => {
         const context = getCommandContext(session, clubId);
         assertOwner(context);
-        assertRule(
-          isClubNameConfirmed(selectClub(context.records)?.name ?? '', typedName),
-          "That doesn't match the club's name",
-        );
+        const clubName = selectClub(context.records)?.name ?? '';
+        parseInput(createClubNameConfirmationSchema(clubName), typedName);
         await session.cloud
           .send((cloudSync) => cloudSync.deleteZone(clubId))
           .catch(ignoreCloudErrors('zoneNotFound'));

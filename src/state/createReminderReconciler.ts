@@ -1,6 +1,7 @@
 import { computeReminders, type ExpectedReminder } from '@/domain/meetings/computeReminders';
 import type { Services } from '@/services/Services';
-import { coalesceCalls } from '@/sync/concurrency';
+import { coalesceCalls } from '@/services/concurrency';
+import { readValue } from '@/services/storage/readValue';
 import { parseJson } from '@/sync/SyncRecord';
 import type { AppStore } from './store';
 
@@ -15,8 +16,8 @@ export function createReminderReconciler(
   { reminders, storage, clock, appLifecycle }: Services,
   store: AppStore,
 ): () => Promise<void> {
-  async function readValue(key: string): Promise<unknown> {
-    return parseJson((await storage.getMany([key]))[key]);
+  async function readJson(key: string): Promise<unknown> {
+    return parseJson(await readValue(storage, key));
   }
 
   function saveScheduled(scheduled: ScheduledReminders): Promise<void> {
@@ -26,7 +27,7 @@ export function createReminderReconciler(
   /** Prompts at most once, when a reminder is due to be scheduled and the app is visible. */
   async function obtainPermission(): Promise<boolean> {
     let isGranted = await reminders.hasPermission();
-    let wasRequested = isGranted || (await readValue(PERMISSION_REQUESTED_KEY)) === true;
+    let wasRequested = isGranted || (await readJson(PERMISSION_REQUESTED_KEY)) === true;
     if (!wasRequested && appLifecycle.isForeground() && computeExpected().length > 0) {
       isGranted = await reminders.requestPermission();
       await storage.setMany({ [PERMISSION_REQUESTED_KEY]: 'true' });
@@ -37,7 +38,7 @@ export function createReminderReconciler(
   }
 
   async function applyReminders(expected: ExpectedReminder[]): Promise<void> {
-    const scheduled = ((await readValue(SCHEDULED_REMINDERS_KEY)) ?? {}) as ScheduledReminders;
+    const scheduled = ((await readJson(SCHEDULED_REMINDERS_KEY)) ?? {}) as ScheduledReminders;
     const target: ScheduledReminders = Object.fromEntries(
       expected.map((reminder) => [reminder.id, JSON.stringify(reminder)]),
     );

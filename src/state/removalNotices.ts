@@ -6,6 +6,7 @@ import { isOwner } from '@/domain/permissions';
 import { isClubZoneId } from '@/domain/records/zoneIds';
 import { listValues } from '@/domain/records/ZoneRecords';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import { readValue } from '@/services/storage/readValue';
 import type { Replica } from '@/sync/Replica';
 import { parseJson } from '@/sync/SyncRecord';
 import type { AccountState, AppStore } from './store';
@@ -22,8 +23,7 @@ export async function loadRemovalNotices(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<Notices> {
-  const key = getNoticesKey(userId);
-  return noticesSchema.parse(parseJson((await storage.getMany([key]))[key]));
+  return noticesSchema.parse(parseJson(await readValue(storage, getNoticesKey(userId))));
 }
 
 function setRemovalNotices(

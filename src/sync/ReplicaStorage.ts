@@ -1,5 +1,6 @@
 import { MAX_BATCH_SIZE } from '@/services/storage/createBatchedStorage';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import { readValue } from '@/services/storage/readValue';
 import { isCoverImage } from './coverImageData';
 import { LocalZone, type ZoneState } from './LocalZone';
 import type { Entry } from './mergeEntry';
@@ -64,8 +65,7 @@ export class ReplicaStorage {
   async loadZones(): Promise<Map<string, LocalZone>> {
     const zones = new Map<string, LocalZone>();
     for (const [zoneId, recordKeys] of this.groupRecordKeys(await this.storage.getAllKeys())) {
-      const stateKey = this.getKey('zone', zoneId);
-      const stateText = (await this.storage.getMany([stateKey]))[stateKey];
+      const stateText = await readValue(this.storage, this.getKey('zone', zoneId));
       if (stateText === REMOVAL_MARKER) await this.completeRemoval(zoneId);
       else zones.set(zoneId, await this.loadZone(zoneId, parseZoneState(stateText), recordKeys));
     }
@@ -73,8 +73,7 @@ export class ReplicaStorage {
   }
 
   async readImage(zoneId: string, cloudId: string): Promise<string | null> {
-    const key = this.getKey('image', zoneId, cloudId);
-    return (await this.storage.getMany([key]))[key] || null;
+    return (await readValue(this.storage, this.getKey('image', zoneId, cloudId))) || null;
   }
 
   /** Writes a cover's bytes before its entry, and the state, with its token, after all entries. */

@@ -4,7 +4,7 @@ import {
   hasCloudErrorCode,
   type CloudErrorCode,
 } from '@/services/cloudSync/CloudError';
-import { coalesceCalls, createMutex } from './concurrency';
+import { coalesceCalls, createMutex } from '@/services/concurrency';
 import type { SyncScope } from './SyncScope';
 import { syncZone } from './syncZone';
 

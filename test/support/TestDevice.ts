@@ -77,25 +77,15 @@ export class TestDevice {
   }
 
   createServices(): Services {
-    const {
-      appLifecycle,
-      bookLookup,
-      clock,
-      cloudSync,
-      connectivity,
-      dateTimePicker,
-      reminders,
-      storage,
-    } = this;
     return {
-      appLifecycle,
-      bookLookup,
-      clock,
-      cloudSync,
-      connectivity,
-      dateTimePicker,
-      reminders,
-      storage,
+      appLifecycle: this.appLifecycle,
+      bookLookup: this.bookLookup,
+      clock: this.clock,
+      cloudSync: this.cloudSync,
+      connectivity: this.connectivity,
+      dateTimePicker: this.dateTimePicker,
+      reminders: this.reminders,
+      storage: this.storage,
       clipboard: {
         getText: async () => this.clipboardText,
         setText: (text) => void (this.clipboardText = text),

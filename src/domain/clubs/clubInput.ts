@@ -35,3 +35,12 @@ export function isClubNameConfirmed(clubName: string, typedName: string): boolea
       .replace(/[‘’“”"]/g, "'");
   return normalizeName(clubName) === normalizeName(typedName);
 }
+
+export function createClubNameConfirmationSchema(clubName: string): z.ZodString {
+  return z
+    .string()
+    .refine(
+      (typedName) => isClubNameConfirmed(clubName, typedName),
+      "That doesn't match the club's name",
+    );
+}

@@ -5,8 +5,8 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Book } from '@/domain/books/selectBooks';
 import { useIsNarrow } from '@/theme/useIsNarrow';
+import { BookCaption } from './BookTexts';
 import { ClubBookCover } from './ClubBookCover';
-import { describeBook } from './describeBook';
 
 type Props = {
   clubId: string;
@@ -25,7 +25,6 @@ export function FeaturedBookCard({
   children,
 }: Props): ReactElement {
   const isNarrow = useIsNarrow();
-  const details = describeBook(book);
   return (
     <Card tint={getBookTint(book.title)} onPress={onPress}>
       <Row gap="lg">
@@ -36,11 +35,7 @@ export function FeaturedBookCard({
             <Text variant="heading" numberOfLines={3}>
               {book.title}
             </Text>
-            {details !== '' && (
-              <Text variant="caption" numberOfLines={2}>
-                {details}
-              </Text>
-            )}
+            <BookCaption book={book} />
           </Column>
           {children}
         </Column>

@@ -105,7 +105,6 @@ export function ReadDetail({ clubId, book }: { clubId: string; book: Book }): Re
           <Button
             label={editsPrompts ? 'Add a prompt' : 'Add a note'}
             variant={canFinish ? 'secondary' : 'primary'}
-
             fill
             onPress={() =>
               navigation.navigate(editsPrompts ? 'PromptForm' : 'NoteForm', { clubId, bookId })

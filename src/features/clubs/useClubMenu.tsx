@@ -1,8 +1,7 @@
-import { z } from 'zod';
 import { LogOutIcon, PencilIcon, TrashIcon, UsersIcon } from '@/components/icons';
 import { useSheet } from '@/components/sheet/SheetContext';
 import { showToast } from '@/components/Toasts';
-import { isClubNameConfirmed } from '@/domain/clubs/clubInput';
+import { createClubNameConfirmationSchema } from '@/domain/clubs/clubInput';
 import { selectClub } from '@/domain/clubs/selectClub';
 import { formatCount } from '@/domain/formatText';
 import { useAppNavigation } from '@/navigation/types';
@@ -57,12 +56,7 @@ export function useClubMenu(clubId: string): () => void {
         <SingleFieldForm
           label="Type the club's name to confirm"
           autoCorrect={false}
-          schema={z
-            .string()
-            .refine(
-              (text) => isClubNameConfirmed(name, text),
-              "That doesn't match the club's name",
-            )}
+          schema={createClubNameConfirmationSchema(name)}
           button={{ label: 'Delete for everyone', variant: 'danger' }}
           onSubmit={(typedName) =>
             actions.deleteClub(clubId, typedName).then(() => showClubs(`${name} was deleted`))

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { MessageCircleQuestionMarkIcon } from '@/components/icons';
-import { ListRow } from '@/components/ListRow';
-import { RowGroup } from '@/components/RowGroup';
-import { Text } from '@/components/Text';
+import { NumberedList } from '@/components/NumberedList';
 import type { Prompt } from '@/domain/notes/selectNotes';
 
 /** The prompts of a finished book, which are read-only. */
@@ -17,11 +15,5 @@ export function PastPromptList({ prompts }: { prompts: Prompt[] }): ReactElement
       />
     );
   }
-  return (
-    <RowGroup>
-      {prompts.map(({ id, text }, index) => (
-        <ListRow key={id} title={text} leading={<Text variant="figure">{index + 1}</Text>} />
-      ))}
-    </RowGroup>
-  );
+  return <NumberedList items={prompts.map(({ text }) => text)} />;
 }

@@ -12,6 +12,7 @@ import type { Book } from '@/domain/books/selectBooks';
 import { createStyles } from '@/theme/createStyles';
 import { radii } from '@/theme/dimensions';
 import { BookRow } from '../books/BookRow';
+import { BookPitch } from '../books/BookTexts';
 import { describeBook } from '../books/describeBook';
 import { Byline } from '../members/Byline';
 
@@ -25,9 +26,7 @@ function usePitchSheet(clubId: string, book: Book): (options: SheetOption[]) => 
       message: describeBook(book),
       content: (
         <Column gap="sm">
-          <Text color={book.pitch ? 'textPrimary' : 'textSecondary'}>
-            {book.pitch || 'Proposed without a pitch.'}
-          </Text>
+          <BookPitch book={book} />
           <Byline clubId={clubId} memberId={book.proposerId} />
         </Column>
       ),

@@ -12,8 +12,8 @@ import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/books/selectBooks';
 import { useAppNavigation } from '@/navigation/types';
 import { sizes, spacing } from '@/theme/dimensions';
+import { BookCaption } from '../books/BookTexts';
 import { ClubBookCover } from '../books/ClubBookCover';
-import { describeBook } from '../books/describeBook';
 import { useBookControls } from '../books/useBookControls';
 import { Byline } from '../members/Byline';
 
@@ -27,7 +27,6 @@ export const ProposalCard = memo(function ProposalCard({
   const navigation = useAppNavigation();
   const { status, isInPoll, isOwner, canEdit, showMenu, pickDirectly, restoreBook } =
     useBookControls(clubId, book);
-  const details = describeBook(book);
 
   return (
     <Card style={styles.card}>
@@ -41,11 +40,7 @@ export const ProposalCard = memo(function ProposalCard({
             <Text variant="itemTitle" numberOfLines={2}>
               {book.title}
             </Text>
-            {details !== '' && (
-              <Text variant="caption" numberOfLines={2}>
-                {details}
-              </Text>
-            )}
+            <BookCaption book={book} />
           </Column>
           {book.pitch !== '' && (
             <Text numberOfLines={2} style={styles.pitch}>

@@ -14,12 +14,12 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import type { Book } from '@/domain/books/selectBooks';
 import { formatPastDay } from '@/domain/formatDates';
 import { describePollRecord } from '@/domain/polls/describePolls';
 import { useClubValue, useNow } from '@/state/RuntimeContext';
 import { BookHeader, getBookFrame } from '../books/BookHeader';
+import { BookPitch } from '../books/BookTexts';
 import { useBookControls } from '../books/useBookControls';
 import { Byline } from '../members/Byline';
 
@@ -59,9 +59,7 @@ export function ProposalDetail({ clubId, book }: { clubId: string; book: Book })
           memberId={book.proposerId}
           detail={formatPastDay(book.createdAt, now)}
         />
-        <Text selectable color={book.pitch ? 'textPrimary' : 'textSecondary'}>
-          {book.pitch || 'Proposed without a pitch.'}
-        </Text>
+        <BookPitch book={book} selectable />
       </Card>
       <Section title="Details">
         <RowGroup>

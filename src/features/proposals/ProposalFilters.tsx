@@ -6,7 +6,7 @@ import type { ProposalFilter, ProposalSort } from '@/domain/books/listProposals'
 import { useUserId } from '@/state/RuntimeContext';
 
 /** A list with more books than this gets a text filter. */
-export const LONG_LIST_LENGTH = 8;
+const LONG_LIST_LENGTH = 8;
 
 const SORT_OPTIONS: { sort: ProposalSort; label: string }[] = [
   { sort: 'newest', label: 'Newest' },

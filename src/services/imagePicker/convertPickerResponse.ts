@@ -1,10 +1,11 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { ImagePickerResponse } from 'react-native-image-picker';
+import { BOOK_LIMITS } from '@/domain/books/bookInput';
 import type { ImagePickerResult } from './ImagePicker';
 import { stripJpegMetadata } from './stripJpegMetadata';
 import { stripPngMetadata } from './stripPngMetadata';
 
-export const MAX_DATA_URI_LENGTH = 200_000;
+const MAX_DATA_URI_LENGTH = BOOK_LIMITS.coverDataUri;
 
 export function convertPickerResponse(response: ImagePickerResponse): ImagePickerResult {
   if (response.didCancel) return { status: 'cancelled' };

@@ -1,3 +1,4 @@
+import { createMutex } from '@/services/concurrency';
 import type { KeyValueStorage } from './KeyValueStorage';
 
 /**
@@ -11,14 +12,7 @@ export const MAX_BATCH_SIZE = 999;
  * Each batch is atomic. A larger write is applied in key order and stops at the first failure.
  */
 export function createBatchedStorage(storage: KeyValueStorage): KeyValueStorage {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
-    // The caller receives the rejection through `result`.
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueOperation = createMutex();
 
   function enqueueBatches<Item, Result>(
     items: Item[],

@@ -1,3 +1,4 @@
+import { readValue } from '@/services/storage/readValue';
 import { CloudError } from '../CloudError';
 import type { NativeAccountState } from '../specs/NativeCloudKitIOS';
 import type { CloudKitDependencies } from './CloudKitDependencies';
@@ -109,9 +110,9 @@ export class CloudKitAccount {
 
   private async loadUserId(): Promise<string | null> {
     if (this.storedUserId !== undefined) return this.storedUserId;
-    const entries = await this.dependencies.storage.getMany([USER_ID_KEY]);
+    const userId = await readValue(this.dependencies.storage, USER_ID_KEY);
     // `storeUserId` may have run during the read.
-    if (this.storedUserId === undefined) this.storedUserId = entries[USER_ID_KEY] ?? null;
+    if (this.storedUserId === undefined) this.storedUserId = userId;
     return this.storedUserId;
   }
 

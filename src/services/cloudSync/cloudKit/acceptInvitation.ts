@@ -1,5 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 import { isClubZoneId } from '@/domain/records/zoneIds';
+import { waitForDelay } from '@/services/clock/waitForDelay';
 import type { Clock } from '../../clock/Clock';
 import { CloudError } from '../CloudError';
 import type { CloudKitDependencies } from './CloudKitDependencies';
@@ -43,7 +44,7 @@ async function waitForZone(clock: Clock, zones: CloudKitZones, zoneId: string): 
     if (delayMs === undefined) {
       throw new CloudError('unknown', `Accepted zone ${zoneId} is not in the shared database.`);
     }
-    await new Promise<void>((resolve) => clock.startTimer(resolve, delayMs));
+    await waitForDelay(clock, delayMs);
   }
 }
 

@@ -1,3 +1,4 @@
+import { waitForDelay } from '@/services/clock/waitForDelay';
 import type { Clock } from '../../clock/Clock';
 import { CloudError, hasCloudErrorCode } from '../CloudError';
 import type { DriveApi } from './DriveApi';
@@ -74,6 +75,6 @@ export class DocumentStore {
 
   private waitBeforeRetry(attempt: number): Promise<void> {
     const delayMs = Math.random() * BASE_RETRY_DELAY_MS * 2 ** attempt;
-    return new Promise((resolve) => this.clock.startTimer(resolve, delayMs));
+    return waitForDelay(this.clock, delayMs);
   }
 }

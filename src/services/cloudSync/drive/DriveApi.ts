@@ -63,6 +63,16 @@ export class DriveApi {
     }
   }
 
+  /** With `drive.file`, another account's file is inaccessible until the user picks it. */
+  async findGrantedFile(fileId: string): Promise<DriveFile | null> {
+    try {
+      return await this.findFile(fileId);
+    } catch (error) {
+      if (hasCloudErrorCode(error, 'permissionDenied')) return null;
+      throw error;
+    }
+  }
+
   async generateFileId(): Promise<string> {
     const request = { path: '/drive/v3/files/generateIds', query: { count: '1' } };
     return (await this.fetchJson(generatedIdsSchema, request)).ids[0];

@@ -11,19 +11,19 @@ import type { DriveSession } from './createDriveSession';
 import type { DriveDependencies } from './DriveDependencies';
 import { convertToCloudError } from './driveErrors';
 import { parseInvitationFileId } from './invitations';
-import { SessionManager } from './SessionManager';
+import { DriveSessionManager } from './DriveSessionManager';
 import { startForegroundPolling } from './startForegroundPolling';
 
 /** `CloudSync` over Google Drive, with one JSON file per zone. */
 export class DriveCloudSync implements CloudSync {
   readonly requiresInviteeEmail = true;
-  private readonly sessions: SessionManager;
+  private readonly sessions: DriveSessionManager;
   private readonly listeners = new Set<CloudEventListener>();
   private readonly undeliveredUrls = new Set<string>();
   private stopPolling = (): void => {};
 
   constructor(private readonly dependencies: DriveDependencies) {
-    this.sessions = new SessionManager(dependencies, () =>
+    this.sessions = new DriveSessionManager(dependencies, () =>
       this.emitEvent({ type: 'accountChanged' }),
     );
     dependencies.linking.addEventListener('url', ({ url }) => this.handleLink(url));

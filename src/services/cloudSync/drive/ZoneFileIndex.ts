@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readValue } from '@/services/storage/readValue';
 import type { KeyValueStorage } from '../../storage/KeyValueStorage';
 
 const entrySchema = z.object({ fileId: z.string(), isOwner: z.boolean() });
@@ -23,8 +24,7 @@ export class ZoneFileIndex {
   }
 
   async getEntry(zoneId: string): Promise<ZoneFileEntry | null> {
-    const key = this.keyPrefix + zoneId;
-    const value = (await this.storage.getMany([key]))[key];
+    const value = await readValue(this.storage, this.keyPrefix + zoneId);
     return value ? entrySchema.parse(JSON.parse(value)) : null;
   }
 

@@ -1,15 +1,15 @@
 import { getPrivateZoneId, isClubZoneId } from '@/domain/records/zoneIds';
+import { createMutex } from '@/services/concurrency';
 import { CloudError, hasCloudErrorCode } from '../CloudError';
 import type { CloudZone } from '../CloudSync';
 import type { DriveApi, DriveFile } from './DriveApi';
-import { TaskQueue } from './TaskQueue';
 import type { ZoneFileIndex } from './ZoneFileIndex';
 
 /** Creates, finds and deletes the Drive file of each zone of one account. */
 export class ZoneFiles {
   private readonly privateZoneId: string;
   /** Keeps a lookup from removing the index entry of a file that is being created. */
-  private readonly queue = new TaskQueue();
+  private readonly mutex = createMutex();
   private duplicateFileIds: string[] = [];
 
   constructor(
@@ -21,7 +21,7 @@ export class ZoneFiles {
   }
 
   listZones(): Promise<CloudZone[]> {
-    return this.queue.runTask(async () => {
+    return this.mutex(async () => {
       const listedFiles = await this.api.listZoneFiles();
       const listedZoneIds = listedFiles.flatMap((file) => this.getZoneId(file) ?? []);
       const zones: CloudZone[] = [];
@@ -41,7 +41,7 @@ export class ZoneFiles {
   }
 
   createZone(zoneId: string): Promise<void> {
-    return this.queue.runTask(async () => {
+    return this.mutex(async () => {
       if (await this.findFile(zoneId)) return;
       // Stored first, so that a retry finds the file even if the response is lost.
       const fileId = await this.api.generateFileId();
@@ -57,7 +57,7 @@ export class ZoneFiles {
 
   /** Registers a file from an invitation and resolves with its zone id. */
   addClubFile(file: DriveFile): Promise<string> {
-    return this.queue.runTask(async () => {
+    return this.mutex(async () => {
       const zoneId = this.getZoneId(file);
       if (!zoneId || !isClubZoneId(zoneId)) {
         throw new CloudError('zoneNotFound', `File ${file.id} is not a club.`);
@@ -71,7 +71,7 @@ export class ZoneFiles {
 
   /** Resolves with the current metadata of the zone's file. */
   async getFile(zoneId: string): Promise<DriveFile> {
-    const file = await this.queue.runTask(() => this.findFile(zoneId));
+    const file = await this.mutex(() => this.findFile(zoneId));
     if (!file) throw new CloudError('zoneNotFound', `Zone ${zoneId} has no accessible file.`);
     return file;
   }

@@ -1,16 +1,16 @@
 import { isClubZoneId } from '@/domain/records/zoneIds';
+import { createMutex } from '@/services/concurrency';
 import { CloudError, hasCloudErrorCode } from '../CloudError';
-import type { DriveApi, DriveFile } from './DriveApi';
+import type { DriveApi } from './DriveApi';
 import type { DriveAccount } from './DriveConnection';
 import type { DriveDependencies } from './DriveDependencies';
 import { createInvitationMessage, parseInvitationFileId } from './invitations';
-import { TaskQueue } from './TaskQueue';
 import type { ZoneFiles } from './ZoneFiles';
 
 /** Manages the participants of zones as Drive permissions. */
 export class ZoneSharing {
   /** Of concurrent permission changes to one file, Drive applies only the last. */
-  private readonly permissionQueue = new TaskQueue();
+  private readonly permissionMutex = createMutex();
 
   constructor(
     private readonly dependencies: DriveDependencies,
@@ -27,7 +27,7 @@ export class ZoneSharing {
     const file = await this.files.getOwnedFile(zoneId);
     // The invitee sees the file name in the picker.
     await this.api.renameFile(file.id, `${title} (Longlist)`);
-    await this.permissionQueue.runTask(() => this.api.addWriter(file.id, inviteeEmail));
+    await this.permissionMutex(() => this.api.addWriter(file.id, inviteeEmail));
     const message = createInvitationMessage(title, inviteeEmail, file.id);
     await this.dependencies.shareSheet.shareText(message);
   }
@@ -35,7 +35,7 @@ export class ZoneSharing {
   async acceptShare(url: string): Promise<{ zoneId: string }> {
     const fileId = parseInvitationFileId(url);
     if (!fileId) throw new CloudError('zoneNotFound', 'url contains no invitation link.');
-    let file = await this.findGrantedFile(fileId);
+    let file = await this.api.findGrantedFile(fileId);
     if (!file) {
       await this.dependencies.googleAccount.pickFile(this.account.email, fileId);
       file = await this.api.findFile(fileId);
@@ -63,20 +63,10 @@ export class ZoneSharing {
       throw new CloudError('permissionDenied', `The account does not own zone ${zoneId}.`);
     }
     try {
-      await this.permissionQueue.runTask(() => this.api.deletePermission(file.id, userId));
+      await this.permissionMutex(() => this.api.deletePermission(file.id, userId));
     } catch (error) {
       // Drive reports a permission that is already deleted like a deleted file.
       if (!hasCloudErrorCode(error, 'zoneNotFound')) throw error;
-    }
-  }
-
-  /** With `drive.file`, another account's file is inaccessible until the user picks it. */
-  private async findGrantedFile(fileId: string): Promise<DriveFile | null> {
-    try {
-      return await this.api.findFile(fileId);
-    } catch (error) {
-      if (hasCloudErrorCode(error, 'permissionDenied')) return null;
-      throw error;
     }
   }
 }

@@ -4,14 +4,14 @@ import { DriveConnection, type DriveAccount } from './DriveConnection';
 import type { DriveDependencies } from './DriveDependencies';
 import { ZoneFileIndex } from './ZoneFileIndex';
 import { ZoneFiles } from './ZoneFiles';
-import { ZoneRecords } from './ZoneRecords';
+import { DriveRecords } from './DriveRecords';
 import { ZoneSharing } from './ZoneSharing';
 
 /** All state of one account. A call that spans an account switch ends as the previous account. */
 export type DriveSession = {
   account: DriveAccount;
   files: ZoneFiles;
-  records: ZoneRecords;
+  records: DriveRecords;
   sharing: ZoneSharing;
 };
 
@@ -26,7 +26,7 @@ export function createDriveSession(
   return {
     account,
     files,
-    records: new ZoneRecords(api, files, new DocumentStore(api, dependencies.clock)),
+    records: new DriveRecords(api, files, new DocumentStore(api, dependencies.clock)),
     sharing: new ZoneSharing(dependencies, account, api, files),
   };
 }

@@ -8,7 +8,7 @@ import { applyWrite, getRecordsSince, getVersionsById } from './zoneDocument';
 import type { ZoneFiles } from './ZoneFiles';
 
 /** Pushes and pulls records. A change token has the form `fileId:checksum:lastWriteId`. */
-export class ZoneRecords {
+export class DriveRecords {
   private readonly lastPushByZoneId = new Map<string, CloudRecord[]>();
   /** After a rollback, a conflicting record can be older than the caller's token. */
   private readonly conflictedZoneIds = new Set<string>();
@@ -59,10 +59,7 @@ export class ZoneRecords {
   /** Fetches metadata until it finds a pulled file that has changed since it was last observed. */
   async detectChange(): Promise<boolean> {
     for (const [fileId, checksum] of [...this.observedChecksumsByFileId]) {
-      const file = await this.api.findFile(fileId).catch((error: unknown) => {
-        if (hasCloudErrorCode(error, 'permissionDenied')) return null;
-        throw error;
-      });
+      const file = await this.api.findGrantedFile(fileId);
       if (file && file.md5Checksum === checksum) continue;
       if (file) this.observedChecksumsByFileId.set(fileId, file.md5Checksum);
       else this.observedChecksumsByFileId.delete(fileId);

@@ -1,15 +1,16 @@
 import { z } from 'zod';
+import { createMutex } from '@/services/concurrency';
+import { readValue } from '@/services/storage/readValue';
 import { createDriveSession, type DriveSession } from './createDriveSession';
 import { fetchAccount, type DriveAccount } from './DriveConnection';
 import type { DriveDependencies } from './DriveDependencies';
-import { TaskQueue } from './TaskQueue';
 
 const ACCOUNT_KEY = 'device/drive/account';
 const accountSchema = z.object({ userId: z.string(), email: z.string() });
 
 /** Persists the account that gave consent, and holds its session. */
-export class SessionManager {
-  private readonly queue = new TaskQueue();
+export class DriveSessionManager {
+  private readonly mutex = createMutex();
   /** `undefined` until the stored account has been read. */
   private session: DriveSession | null | undefined;
 
@@ -19,9 +20,9 @@ export class SessionManager {
   ) {}
 
   getSession(): Promise<DriveSession | null> {
-    return this.queue.runTask(async () => {
+    return this.mutex(async () => {
       if (this.session === undefined) {
-        const value = (await this.dependencies.storage.getMany([ACCOUNT_KEY]))[ACCOUNT_KEY];
+        const value = await readValue(this.dependencies.storage, ACCOUNT_KEY);
         this.session = value ? this.createSession(accountSchema.parse(JSON.parse(value))) : null;
       }
       return this.session;
@@ -31,7 +32,7 @@ export class SessionManager {
   async requestConsent(): Promise<void> {
     const accessToken = await this.dependencies.googleAccount.requestConsent();
     const account = await fetchAccount(this.dependencies, accessToken);
-    await this.queue.runTask(async () => {
+    await this.mutex(async () => {
       await this.dependencies.storage.setMany({ [ACCOUNT_KEY]: JSON.stringify(account) });
       this.session = this.createSession(account);
       this.onAccountChanged();
@@ -44,7 +45,7 @@ export class SessionManager {
   }
 
   private endSession(session: DriveSession): Promise<void> {
-    return this.queue.runTask(async () => {
+    return this.mutex(async () => {
       if (this.session !== session) return;
       await this.dependencies.storage.removeMany([ACCOUNT_KEY]);
       this.session = null;
